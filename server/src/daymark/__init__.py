@@ -1,0 +1,1 @@
+"""Daymark trip service."""
