@@ -4,7 +4,7 @@ from collections.abc import AsyncIterator, Callable, Iterator
 from contextlib import contextmanager
 from datetime import datetime
 from functools import cache
-from typing import Annotated, Concatenate, ParamSpec, TypeVar
+from typing import Annotated, Any, Concatenate, ParamSpec, TypeVar
 
 import anyio
 from fastapi import Depends
@@ -17,7 +17,13 @@ from daymark.settings import get_settings
 Parameters = ParamSpec("Parameters")
 Result = TypeVar("Result")
 
-CONNECT_TIMEOUT_SECONDS = 5
+# libpq options. Keepalives detect a server that vanished without closing the connection.
+CONNECTION_OPTIONS: dict[str, Any] = {
+    "connect_timeout": 5,
+    "keepalives_idle": 15,
+    "keepalives_interval": 5,
+    "keepalives_count": 3,
+}
 
 
 class Base(DeclarativeBase):
@@ -45,7 +51,7 @@ def get_engine() -> Engine:
         pool_pre_ping=True,
         # Statement parameters hold personal data and must not reach logged exceptions.
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        connect_args=CONNECTION_OPTIONS,
     )
 
 

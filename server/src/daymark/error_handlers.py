@@ -5,7 +5,8 @@ import logging
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy.exc import OperationalError
+from kombu.exceptions import OperationalError as BrokerError
+from sqlalchemy.exc import OperationalError as DatabaseError
 
 from daymark.errors import ApiError, InvalidInputError, Location
 
@@ -42,7 +43,8 @@ def add_error_handlers(app: FastAPI) -> None:
         ]
         return JSONResponse({"detail": detail}, 422)
 
-    @app.exception_handler(OperationalError)
+    @app.exception_handler(BrokerError)
+    @app.exception_handler(DatabaseError)
     async def handle_outage(_request: Request, error: Exception) -> JSONResponse:
         logger.error("A backing service is unavailable: %s", error)
         return JSONResponse(

@@ -2,7 +2,10 @@
 
 import daymark.auth.models
 import daymark.backoffice.models
+import daymark.images.models
+import daymark.packages.models
 import daymark.ratings.models
+import daymark.regions.models
 import daymark.tracks.models
 import daymark.trips.models
 import daymark.users.models  # noqa: F401

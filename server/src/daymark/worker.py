@@ -26,14 +26,20 @@ def _build_broker_configuration() -> dict[str, Any]:
     }
 
 
-celery_app = Celery("daymark", include=["daymark.models"])
+celery_app = Celery("daymark", include=["daymark.auth.tasks", "daymark.packages.tasks"])
 celery_app.conf.update(
     task_acks_late=True,
     task_reject_on_worker_lost=True,
     task_ignore_result=True,
     broker_connection_retry_on_startup=True,
     broker_connection_max_retries=None,
-    beat_schedule={},
+    beat_schedule={
+        "requeue-stalled-builds": {
+            "task": "daymark.packages.tasks.requeue_stalled_builds",
+            "schedule": 20,
+        },
+        "collect-garbage": {"task": "daymark.packages.tasks.collect_garbage", "schedule": 3600},
+    },
 )
 # Evaluated on first use, so that importing a task module needs no settings.
 celery_app.add_defaults(_build_broker_configuration)

@@ -1,10 +1,9 @@
 from typing import Literal
 
+from daymark.gpx.statistics import Position
 from daymark.schemas import ApiModel
 
 PoiKind = Literal["poi", "accommodation", "service"]
-# Longitude, latitude and elevation in metres.
-Position = tuple[float, float, float | None]
 
 
 class Direction(ApiModel):

@@ -21,3 +21,7 @@ class User(Base):
     off_route_alert: Mapped[bool] = mapped_column(default=True)
     near_stay_alert: Mapped[bool] = mapped_column(default=True)
     off_route_threshold_m: Mapped[int] = mapped_column(default=50)
+
+    @property
+    def has_password(self) -> bool:
+        return self.password_hash is not None
