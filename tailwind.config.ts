@@ -1,6 +1,6 @@
 import type { Config } from 'tailwindcss';
 
-import { colors, fontFamilies } from './src/constants/theme';
+import { colors } from './src/constants/theme';
 
 export default {
   darkMode: 'class',
@@ -10,11 +10,7 @@ export default {
   theme: {
     extend: {
       colors,
-      fontFamily: {
-        onest: fontFamilies.regular,
-        'onest-medium': fontFamilies.medium,
-        'onest-semibold': fontFamilies.semibold,
-      },
+      borderRadius: { panel: '20px', sheet: '25px' },
     },
   },
 } satisfies Config;

@@ -1,0 +1,17 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ReactNode } from 'react';
+
+import { type ColorName, colors } from '@/constants/theme';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+/** A decorative glyph. The control or text beside it carries the accessible name. */
+export function Icon({ name, size = 20, color = 'textHeading' }: IconProps): ReactNode {
+  return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
+}

@@ -1,0 +1,13 @@
+import * as Haptics from 'expo-haptics';
+
+const HAPTICS = {
+  selection: () => Haptics.selectionAsync(),
+  impact: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium),
+  success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
+  warning: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning),
+};
+
+export function playHaptic(kind: keyof typeof HAPTICS): void {
+  // A phone without a vibration motor rejects, which must not fail the action.
+  HAPTICS[kind]().catch(() => undefined);
+}
