@@ -1,0 +1,2 @@
+class RegionImportError(Exception):
+    """A source file cannot be imported. The message names the file and the cause."""
