@@ -20,6 +20,7 @@ function createProject(platform) {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/tests', '<rootDir>/dev'],
     testMatch: ['**/*.test.ts?(x)'],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/setUpJest.ts'],
     resolver: 'react-native-worklets/jest/resolver',
     moduleNameMapper: {
       '\\.css$': '<rootDir>/tests/support/emptyModule.ts',
