@@ -1,4 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
 
 import type { MapDestination } from '@/platform/DeviceServices';
 
@@ -11,6 +12,7 @@ export type DayTabParamList = {
 export type RootStackParamList = {
   SignIn: undefined;
   ForgotPassword: { email: string };
+  NewPassword: { email: string };
   Trips: undefined;
   TripOverview: { tripId: string };
   Day: { dayId: string } & NavigatorScreenParams<DayTabParamList>;
@@ -20,3 +22,10 @@ export type RootStackParamList = {
   ManageDownloads: undefined;
   About: undefined;
 };
+
+export type RootNavigation = StackNavigationProp<RootStackParamList>;
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = StackScreenProps<
+  RootStackParamList,
+  Name
+>;

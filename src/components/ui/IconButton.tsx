@@ -5,13 +5,15 @@ import { Pressable } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { type ColorName, shadows } from '@/constants/theme';
 
+const BACKGROUNDS = { surface: 'bg-surface', floating: 'bg-white', plain: 'bg-transparent' };
+
 interface IconButtonProps {
   icon: IconName;
   /** The accessible name. */
   label: string;
   onPress(): void;
   /** `floating` is for use over a photo or the map. */
-  variant?: 'surface' | 'floating';
+  variant?: keyof typeof BACKGROUNDS;
   color?: ColorName;
   isSelected?: boolean;
   className?: string;
@@ -26,7 +28,6 @@ export function IconButton({
   isSelected,
   className,
 }: IconButtonProps): ReactNode {
-  const isFloating = variant === 'floating';
   return (
     <Pressable
       role="button"
@@ -34,10 +35,10 @@ export function IconButton({
       aria-selected={isSelected}
       onPress={() => onPress()}
       hitSlop={4}
-      style={isFloating ? shadows.floating : undefined}
+      style={variant === 'floating' ? shadows.floating : undefined}
       className={clsx(
         'h-11 w-11 items-center justify-center rounded-full active:opacity-70',
-        isFloating ? 'bg-white' : 'bg-surface',
+        BACKGROUNDS[variant],
         className,
       )}
     >
