@@ -1,0 +1,55 @@
+import { getDistanceM, interpolateCoordinates } from '@/domain/geo';
+import type { Fix } from '@/domain/models';
+import { getElapsedSec, type Sample } from '@/domain/tracking/sample';
+
+/**
+ * Fixes are averaged until one is this many accuracy radii from the previous average. The window is
+ * a distance, so a slow climb is smoothed heavily and a fast hairpin not at all.
+ */
+const WINDOW_ACCURACY_RATIO = 1.5;
+/** A wider window would cut the corners of a zigzag path. */
+const MAX_WINDOW_M = 12;
+/** Closes the window of a traveller who stands still. */
+const MAX_WINDOW_SEC = 30;
+
+export interface PositionFilterState {
+  lastOutput: Sample | null;
+  /** The mean of the `fixCount` fixes since `lastOutput`. */
+  mean: Sample | null;
+  fixCount: number;
+}
+
+interface PositionFilterResult {
+  state: PositionFilterState;
+  /** Null while the window is open. */
+  sample: Sample | null;
+}
+
+export const INITIAL_POSITION_FILTER: PositionFilterState = {
+  lastOutput: null,
+  mean: null,
+  fixCount: 0,
+};
+
+function closeWindow({ t, lat, lon }: Sample): PositionFilterResult {
+  const sample = { t, lat, lon };
+  return { state: { lastOutput: sample, mean: null, fixCount: 0 }, sample };
+}
+
+/** Averages nearby fixes, so that sideways jitter does not lengthen the path. */
+export function filterPosition(state: PositionFilterState, fix: Fix): PositionFilterResult {
+  const { lastOutput } = state;
+  if (!lastOutput) return closeWindow(fix);
+
+  const windowM = Math.min(MAX_WINDOW_M, WINDOW_ACCURACY_RATIO * fix.accuracyM);
+  const distanceM = getDistanceM(lastOutput, fix);
+  // The fixes of the open window are then more than a window away from `fix`.
+  if (distanceM >= 2 * windowM) return closeWindow(fix);
+
+  const fixCount = state.fixCount + 1;
+  const previousMean = state.mean ?? fix;
+  const { lat, lon } = interpolateCoordinates(previousMean, fix, 1 / fixCount);
+  const mean = { t: previousMean.t + (fix.t - previousMean.t) / fixCount, lat, lon };
+  const isFull = distanceM >= windowM || getElapsedSec(lastOutput, fix) >= MAX_WINDOW_SEC;
+  return isFull ? closeWindow(mean) : { state: { lastOutput, mean, fixCount }, sample: null };
+}
