@@ -87,6 +87,12 @@ export interface DaySession {
   nearStayNotified: boolean;
 }
 
+/** The active or paused session, without the totals that change with each fix. */
+export type OpenSession = Pick<
+  DaySession,
+  'id' | 'dayId' | 'trackId' | 'trackVersion' | 'state' | 'startedAt'
+>;
+
 export interface RouteRating {
   id: string;
   sessionId: string;
@@ -100,7 +106,10 @@ export type DownloadFailure = 'storage' | 'network' | 'server' | 'signInExpired'
 
 export interface Download {
   state: 'none' | 'queued' | 'downloading' | 'complete' | 'failed' | 'stale';
-  /** Size of the transfer that is offered, running or failed; of the package when complete. */
+  /**
+   * Size of the transfer that is offered, running or failed; of the package when complete.
+   * Zero while the size is unknown, as when the server is still building the package.
+   */
   bytes: number;
   /** Fraction of `bytes` received, from 0 to 1. */
   progress: number;

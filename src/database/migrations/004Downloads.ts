@@ -2,7 +2,6 @@ export const createDownloadTables = `
   CREATE TABLE installed_packages (
     user_id TEXT NOT NULL,
     trip_id TEXT NOT NULL,
-    manifest_sha256 TEXT NOT NULL,
     bytes INTEGER NOT NULL,
     tile_version INTEGER NOT NULL,
     min_zoom INTEGER,
@@ -23,15 +22,17 @@ export const createDownloadTables = `
 
   -- Verified and unpacked parts, of the installed package or of an unfinished transfer.
   CREATE TABLE download_parts (
+    id INTEGER PRIMARY KEY,
     user_id TEXT NOT NULL,
     trip_id TEXT NOT NULL,
     sha256 TEXT NOT NULL,
+    bytes INTEGER NOT NULL,
     paths_json TEXT NOT NULL,
     tile_version INTEGER,
     track_id TEXT,
     track_version INTEGER,
     is_installed INTEGER NOT NULL DEFAULT 0
   );
-  CREATE INDEX download_parts_by_trip ON download_parts (user_id, trip_id, sha256);
+  CREATE INDEX download_parts_by_trip ON download_parts (user_id, trip_id);
   CREATE INDEX download_parts_by_digest ON download_parts (user_id, sha256);
 `;
