@@ -57,3 +57,10 @@ export function formatAge(timestamp: number, now: number): string {
   const days = dayjs(now).startOf('day').diff(dayjs(timestamp).startOf('day'), 'day');
   return days <= 1 ? 'yesterday' : `${days} days ago`;
 }
+
+/** "Today", "Tomorrow" or "In 12 days", for a `date` on or after `today`. */
+export function formatCountdown(date: string, today: string): string {
+  const days = dayjs(date).diff(today, 'day');
+  if (days === 0) return 'Today';
+  return days === 1 ? 'Tomorrow' : `In ${days} days`;
+}

@@ -1,7 +1,7 @@
 import type { Units } from '@/domain/models';
 
-const METRES_PER_UNIT = { km: 1000, mi: 1609.344 };
-const METRES_PER_FOOT = 0.3048;
+export const METRES_PER_UNIT = { km: 1000, mi: 1609.344 };
+export const METRES_PER_FOOT = 0.3048;
 const BYTES_PER_MEGABYTE = 1_000_000;
 
 const integerFormat = new Intl.NumberFormat('en-GB', { maximumFractionDigits: 0 });

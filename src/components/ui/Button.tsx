@@ -19,14 +19,14 @@ const VARIANTS = {
 export interface ButtonAction {
   label: string;
   onPress(): void;
+  /** Shows a spinner and ignores presses. */
+  isBusy?: boolean;
 }
 
-interface ButtonProps extends ButtonAction {
+export interface ButtonProps extends ButtonAction {
   variant?: keyof typeof VARIANTS;
   size?: 'regular' | 'compact';
   icon?: IconName;
-  /** Shows a spinner and ignores presses. */
-  isBusy?: boolean;
   isDisabled?: boolean;
   accessibilityLabel?: string;
   className?: string;

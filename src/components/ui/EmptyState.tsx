@@ -13,7 +13,7 @@ interface EmptyStateProps {
   message: string;
   /** A badge on the illustration that names the cause, such as a missing connection. */
   icon?: IconName;
-  action?: ButtonAction & { isBusy?: boolean };
+  action?: ButtonAction;
 }
 
 /** An empty or error state, centred in the remaining space. */

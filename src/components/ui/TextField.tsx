@@ -35,6 +35,7 @@ export function TextField<Values extends FieldValues>({
   name,
   label,
   trailing,
+  onChangeText,
   ...inputProps
 }: TextFieldProps<Values>): ReactNode {
   const {
@@ -56,7 +57,10 @@ export function TextField<Values extends FieldValues>({
             aria-label={label}
             accessibilityHint={error?.message}
             value={value}
-            onChangeText={onChange}
+            onChangeText={(text) => {
+              onChange(text);
+              onChangeText?.(text);
+            }}
             onFocus={() => setIsFocused(true)}
             onBlur={() => {
               setIsFocused(false);
