@@ -7,7 +7,7 @@ export interface ElevationRange {
 }
 
 /** The drawing area, in points. */
-export interface PlotFrame {
+interface PlotFrame {
   left: number;
   right: number;
   top: number;
@@ -21,9 +21,12 @@ export interface ProfileScale {
   getY(elevationM: number): number;
 }
 
-export function getElevationRange(profile: number[]): ElevationRange {
+/** `padding` is the share of the range that is added at each end. */
+export function getElevationRange(profile: number[], padding = 0): ElevationRange {
   const minM = Math.min(...profile);
-  return { minM, maxM: Math.max(...profile, minM + MIN_ELEVATION_RANGE_M) };
+  const maxM = Math.max(...profile, minM + MIN_ELEVATION_RANGE_M);
+  const paddingM = (maxM - minM) * padding;
+  return { minM: minM - paddingM, maxM: maxM + paddingM };
 }
 
 export function createProfileScale(frame: PlotFrame, { minM, maxM }: ElevationRange): ProfileScale {
@@ -33,10 +36,4 @@ export function createProfileScale(frame: PlotFrame, { minM, maxM }: ElevationRa
     getY: (elevationM) =>
       frame.bottom - ((elevationM - minM) / (maxM - minM)) * (frame.bottom - frame.top),
   };
-}
-
-export function interpolateElevation(profile: number[], fraction: number): number {
-  const position = fraction * (profile.length - 1);
-  const index = Math.min(Math.floor(position), profile.length - 2);
-  return profile[index] + (profile[index + 1] - profile[index]) * (position - index);
 }
