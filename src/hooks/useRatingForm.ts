@@ -48,6 +48,16 @@ export function useRatingForm(
     reset(values, { keepValues: true });
   }
 
+  function blockExit(reason: BlockedExit['reason'], action: NavigationAction): void {
+    setBlockedExit({
+      reason,
+      discardRating() {
+        setBlockedExit(null);
+        navigation.dispatch(action);
+      },
+    });
+  }
+
   usePreventRemove(isDirty, ({ data: { action } }) => {
     handleSubmit(
       async (values) => {
@@ -61,16 +71,6 @@ export function useRatingForm(
       blockExit('saveFailed', action);
     });
   });
-
-  function blockExit(reason: BlockedExit['reason'], action: NavigationAction): void {
-    setBlockedExit({
-      reason,
-      discardRating() {
-        setBlockedExit(null);
-        navigation.dispatch(action);
-      },
-    });
-  }
 
   // The system can kill a backgrounded app without notice.
   const saveInBackground = useEffectEvent((isForeground: boolean) => {

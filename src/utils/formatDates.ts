@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 
+import { getLocalTime } from '@/domain/localTime';
 import type { Measurement } from '@/utils/formatUnits';
 
 /** "Fri 11 Jun", from a calendar date such as "2027-06-11". */
@@ -40,12 +41,7 @@ export function getDurationParts(durationSec: number): Measurement {
 
 /** "15:20": the wall-clock time of `timestamp` in the IANA `timeZone`. */
 export function formatClockTime(timestamp: number, timeZone: string): string {
-  return new Intl.DateTimeFormat('en-GB', {
-    hour: '2-digit',
-    minute: '2-digit',
-    hourCycle: 'h23',
-    timeZone,
-  }).format(timestamp);
+  return getLocalTime(timeZone, timestamp);
 }
 
 /** "just now", "2 min ago", "3 h ago", "yesterday" or "5 days ago". */

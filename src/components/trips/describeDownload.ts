@@ -1,6 +1,7 @@
 import type { IconName } from '@/components/ui/Icon';
 import type { Tone } from '@/components/ui/tones';
 import type { Download, DownloadFailure, Trip } from '@/domain/models';
+import { REQUIRED_FREE_SPACE_FACTOR } from '@/services/downloads/transferPackage';
 import { formatMegabytes } from '@/utils/formatUnits';
 
 export type DownloadAction = 'download' | 'update' | 'retry' | 'signIn' | 'cancel';
@@ -115,7 +116,7 @@ function describeFailure(failure: DownloadFailure, download: Download): Download
     case 'storage':
       return {
         title: 'Not enough storage',
-        detail: `This download needs ${formatMegabytes(download.bytes * 2)} of free space.`,
+        detail: `This download needs up to ${formatMegabytes(download.bytes * REQUIRED_FREE_SPACE_FACTOR)} of free space.`,
         icon: 'alert-circle-outline',
         tone: 'danger',
         actions: ['cancel', 'retry'],

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useMemo, useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
+import type { View } from 'react-native';
 
 import { SummaryCard } from '@/components/summary/SummaryCard';
 import { ACTIVITIES } from '@/components/trips/activities';
