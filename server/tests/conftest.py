@@ -4,12 +4,15 @@ import pytest
 from fastapi.testclient import TestClient
 from sqlalchemy.orm import Session
 
+from daymark.auth.passwords import password_context
+from daymark.auth.rate_limits import get_limiters
 from daymark.backoffice.api_keys import create_api_key
 from daymark.database import get_engine
 from daymark.main import create_app
 from daymark.models import metadata
 from daymark.settings import Settings, get_settings
 from daymark.worker import celery_app
+from tests.backoffice_client import BackofficeClient
 from tests.database import create_temporary_database
 from tests.factories import build_auth_headers, create_user
 
@@ -27,6 +30,7 @@ def engine(tmp_path_factory):
         patch.setenv("PGOPTIONS", "-c synchronous_commit=off")
         get_settings.cache_clear()
         celery_app.conf.task_always_eager = True
+        password_context.update(bcrypt_sha256__rounds=4)
         metadata.create_all(get_engine())
         yield get_engine()
         get_engine().dispose()
@@ -57,6 +61,7 @@ def running_client(engine):
 
 @pytest.fixture
 def client(running_client, session):
+    get_limiters.cache_clear()
     return running_client
 
 
@@ -75,3 +80,8 @@ def api_key_headers(session):
     key = create_api_key(session, "tests")
     session.commit()
     return {"X-API-Key": key}
+
+
+@pytest.fixture
+def backoffice(client, api_key_headers):
+    return BackofficeClient(client, api_key_headers)

@@ -12,6 +12,7 @@ from daymark.backoffice.router import router as backoffice_router
 from daymark.error_handlers import add_error_handlers
 from daymark.gpx.router import router as gpx_router
 from daymark.health import router as health_router
+from daymark.images.router import backoffice_router as image_upload_router
 from daymark.images.router import router as images_router
 from daymark.live_updates.router import router as live_updates_router
 from daymark.log_scrubbing import install_log_scrubbing
@@ -21,6 +22,7 @@ from daymark.settings import get_settings
 from daymark.tiles.router import router as tiles_router
 from daymark.trips.router import router as trips_router
 from daymark.users.router import router as users_router
+from daymark.worker import celery_app
 
 # Back-office routes set their own, higher limit.
 MAX_BODY_BYTES = 64 * 1024
@@ -37,6 +39,7 @@ ROUTERS = [
     tiles_router,
     backoffice_router,
     gpx_router,
+    image_upload_router,
     health_router,
 ]
 
@@ -59,6 +62,8 @@ def create_app() -> FastAPI:
     """Return the application to serve. Raises if a setting is missing or invalid."""
     settings = get_settings()
     install_log_scrubbing()
+    # Celery would otherwise bind each task on its first use, which is not thread-safe.
+    celery_app.finalize()
     app = create_api()
     app.add_middleware(
         GZipMiddleware,

@@ -10,6 +10,7 @@ from sqlalchemy import URL, make_url
 
 MIN_SECRET_LENGTH = 32
 MIN_SECRET_DISTINCT_CHARACTERS = 10
+REQUIRED_IN_PRODUCTION = {"redis_url", "smtp_host", "smtp_sender"}
 
 
 class Settings(BaseSettings):
@@ -51,9 +52,11 @@ class Settings(BaseSettings):
         return [origin.strip() for origin in value.split(",")] if isinstance(value, str) else value
 
     @model_validator(mode="after")
-    def require_redis_in_production(self) -> Self:
-        if self.environment == "production" and self.redis_url is None:
-            raise ValueError("REDIS_URL is required when ENVIRONMENT is production")
+    def require_production_settings(self) -> Self:
+        missing_names = sorted(REQUIRED_IN_PRODUCTION - self.model_fields_set)
+        if self.environment == "production" and missing_names:
+            variables = ", ".join(missing_names).upper()
+            raise ValueError(f"{variables} must be set when ENVIRONMENT is production")
         return self
 
 
