@@ -25,6 +25,12 @@ export class SimulatedPhone extends ObservableState<PhoneState> {
     this.setState({ [key]: [...this.state[key], entry] });
   }
 
+  /** Leaves the app, applies `changes` in the system's settings, and returns to the app. */
+  changeSystemSettings(changes: Partial<PhoneConditions>): void {
+    this.setState({ ...changes, isForeground: false });
+    this.setState({ isForeground: true });
+  }
+
   hasLocationAccess(): boolean {
     return ['granted', 'approximate'].includes(this.state.locationAccess);
   }

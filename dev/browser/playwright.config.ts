@@ -1,0 +1,5 @@
+import { defineConfig } from '@playwright/test';
+
+import { sharedConfig } from './sharedConfig';
+
+export default defineConfig(sharedConfig, { testMatch: '*.spec.ts' });
