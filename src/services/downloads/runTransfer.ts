@@ -1,4 +1,4 @@
-import { type DownloadKey, getInstalledPackage } from '@/database/downloadQueries';
+import { type DownloadKey, getInstalledPackage, hasTrackChanges } from '@/database/downloadQueries';
 import { EMPTY_DOWNLOAD_ENTRY, type Transfer } from '@/domain/downloadState';
 import { classifyDownloadError } from '@/services/downloads/downloadErrors';
 import { transferPackage } from '@/services/downloads/transferPackage';
@@ -28,18 +28,15 @@ export async function runTransfer(
   try {
     const transferContext = { ...context, api: api.bindToUser(key.userId), key, signal };
     const { manifestSha256 } = await transferPackage(transferContext, reportProgress);
-    const installed = await database.read((connection) => getInstalledPackage(connection, key));
-    store.dispatch(
-      downloadChanged({
-        ...EMPTY_DOWNLOAD_ENTRY,
-        tripId,
-        installed,
-        comparedManifestSha256: manifestSha256,
-      }),
-    );
-    await invalidateScopes(queryClient, ['trips']);
-    // An image query can wait for a token refresh, which must not delay the next transfer.
-    void invalidateScopes(queryClient, ['images']);
+    const entry = await database.read(async (connection) => ({
+      ...EMPTY_DOWNLOAD_ENTRY,
+      installed: await getInstalledPackage(connection, key),
+      // True when the operator published again during the transfer.
+      hasTrackChanges: await hasTrackChanges(connection, key),
+      comparedManifestSha256: manifestSha256,
+    }));
+    store.dispatch(downloadChanged({ tripId, ...entry }));
+    void invalidateScopes(queryClient, ['trips', 'images']);
   } catch (error) {
     if (signal.aborted) return;
     const failure = classifyDownloadError(error);
