@@ -1,21 +1,21 @@
 import pytest
 from PIL import Image
 
-from daymark.tiles.renderer import TILE_SIZE_PIXELS, Renderer
+from daymark.tiles.renderer import Renderer
 from tests.map_data import create_region
 
 
 @pytest.fixture(autouse=True)
-def rendered_metatiles(monkeypatch):
-    """Replace drawing, which tests/tiles covers, with a plain image. Lists the drawn origins."""
-    origins = []
+def rendered_tiles(monkeypatch):
+    """Replace drawing, which tests/tiles covers, with a plain image. Lists the drawn tiles."""
+    drawn_tiles = []
 
-    def render_metatile(_renderer, origin, size_tiles):
-        origins.append(origin)
-        return Image.new("L", (size_tiles * TILE_SIZE_PIXELS,) * 2, origin.z)
+    def render_tiles(_renderer, _metatile, tiles):
+        drawn_tiles.extend(tiles)
+        return [Image.new("L", (8, 8)) for _ in tiles]
 
-    monkeypatch.setattr(Renderer, "render_metatile", render_metatile)
-    return origins
+    monkeypatch.setattr(Renderer, "render_tiles", render_tiles)
+    return drawn_tiles
 
 
 @pytest.fixture

@@ -77,13 +77,13 @@ def test_build_from_empty_storage_gives_the_same_parts(session, user, region):
     assert publish_walk(session, user, "trip-2").parts == first_manifest.parts
 
 
-def test_second_booking_renders_and_stores_nothing(session, user, region, rendered_metatiles):
+def test_second_booking_renders_and_stores_nothing(session, user, region, rendered_tiles):
     publish_walk(session, user)
     part_files = list_part_files()
-    rendered_metatiles.clear()
+    rendered_tiles.clear()
 
     assert publish_walk(session, user, "trip-2").state == "ready"
-    assert rendered_metatiles == []
+    assert rendered_tiles == []
     assert list_part_files() == part_files
 
 

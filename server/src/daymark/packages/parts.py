@@ -17,7 +17,8 @@ from daymark.storage import write_file_atomically
 from daymark.tiles.selection import group_tiles
 from daymark.tiles.storage import get_tile_name, get_tile_path
 
-TILE_PART_CELL_SIZE = 4
+# A part holds the required tiles of one 4 x 4 cell.
+CELL_ZOOM_OFFSET = 2
 
 
 def get_parts_directory() -> Path:
@@ -46,7 +47,7 @@ def store_tile_parts(tile_version: int, tiles: Iterable[Tile]) -> list[PackagePa
     """Store one ZIP archive for each cell, so that a reroute changes only the cells near it."""
     return [
         store_part("tiles", _build_tile_archive(tile_version, cell_tiles))
-        for cell_tiles in group_tiles(tiles, TILE_PART_CELL_SIZE).values()
+        for cell_tiles in group_tiles(tiles, CELL_ZOOM_OFFSET).values()
     ]
 
 

@@ -73,9 +73,9 @@ POINT_RULES = _build_rules(
     ("place", "city", "places", "city", 0),
     ("place", "town", "places", "town", 8),
     ("place", "village", "places", "village", 11),
-    ("place", "hamlet suburb", "places", "hamlet", 12),
+    ("place", "hamlet suburb", "places", "hamlet", 13),
     ("place", "locality isolated_dwelling farm", "localities", "locality", 14),
-    ("natural", "peak volcano", "summits", "peak", 10),
+    ("natural", "peak volcano", "summits", "peak", 11),
     ("natural", "saddle", "summits", "pass", 13),
     ("mountain_pass", "yes", "summits", "pass", 13),
     ("tourism", "alpine_hut wilderness_hut", "amenities", "hut", 12),
@@ -90,6 +90,7 @@ POINT_RULES = _build_rules(
 BUILDING = FeatureClass("buildings", "building", 14)
 SEA = FeatureClass("water", "sea", 0)
 
+UNNAMED_SUMMIT_MIN_ZOOM = 14
 ALPINE_SAC_SCALES = {"alpine_hiking", "demanding_alpine_hiking", "difficult_alpine_hiking"}
 
 TAG_KEYS = {"building"} | {key for key, _ in AREA_RULES | LINE_RULES | POINT_RULES}
@@ -107,6 +108,8 @@ def classify_point(tags: Tags) -> FeatureClass | None:
     is_unusable_water = tags.get("drinking_water") == "no" or tags.get("access") == "private"
     if feature_class and feature_class.kind == "drinking_water" and is_unusable_water:
         return None
+    if feature_class and feature_class.layer == "summits" and "name" not in tags:
+        return feature_class._replace(min_zoom=UNNAMED_SUMMIT_MIN_ZOOM)
     return feature_class
 
 

@@ -14,7 +14,7 @@ from daymark.regions.projection import MAX_ZOOM, get_resolution, get_zoom
 MAX_POLYGON_VERTEX_COUNT = 1000
 MIN_AREA_SIDE_POINTS = 1.5
 MIN_LABELLED_LAKE_SIDE_POINTS = 12
-SYMBOL_SPACING_POINTS = {"summits": 64, "amenities": 26}
+SYMBOL_SPACING_POINTS = {"summits": 52, "amenities": 22}
 MAX_ZOOM_SYMBOL_SPACING_POINTS = 14
 
 
@@ -61,18 +61,15 @@ def declutter_symbols(symbols: list[SourceFeature], spacing_points: int) -> list
     """
     ordered_symbols = sorted(symbols, key=lambda symbol: symbol.priority, reverse=True)
     tree = shapely.STRtree([symbol.geometry for symbol in ordered_symbols])
-    min_zooms = np.array([symbol.feature_class.min_zoom for symbol in ordered_symbols])
-    for zoom in range(min_zooms.min(), MAX_ZOOM + 1):
+    class_min_zooms = np.array([symbol.feature_class.min_zoom for symbol in ordered_symbols])
+    min_zooms = class_min_zooms.copy()
+    for zoom in range(class_min_zooms.min(), MAX_ZOOM + 1):
         spacing = MAX_ZOOM_SYMBOL_SPACING_POINTS if zoom == MAX_ZOOM else spacing_points
-        is_visible = min_zooms < zoom
-        for index in np.flatnonzero(min_zooms == zoom):
-            neighbor_indices = tree.query(
-                tree.geometries[index], predicate="dwithin", distance=spacing * get_resolution(zoom)
-            )
-            if is_visible[neighbor_indices].any():
-                min_zooms[index] += 1
-            else:
-                is_visible[index] = True
+        indices, neighbor_indices = tree.query(
+            tree.geometries, predicate="dwithin", distance=spacing * get_resolution(zoom)
+        )
+        is_outranked = (neighbor_indices < indices) & (class_min_zooms[neighbor_indices] <= zoom)
+        min_zooms[indices[is_outranked]] = zoom + 1
     return [
         symbol.limit_min_zoom(int(min_zoom))
         for symbol, min_zoom in zip(ordered_symbols, min_zooms, strict=True)

@@ -1,67 +1,54 @@
-"""Draws square blocks of tiles (metatiles) with Mapnik."""
+"""Composes tiles from landcover, hillshade, lines and labels.
 
-import io
-from collections import defaultdict
-from collections.abc import Iterable, Sequence
-from functools import cache
-from pathlib import Path
+A metatile is a square block of tiles, identified by the lower-zoom tile that has the same area.
+"""
 
-import fontpkg
+from collections.abc import Iterator, Sequence
+
 import mercantile
 from mercantile import Tile
 from PIL import Image
 
 from daymark.regions.feature_store import StoredFeature, read_features
 from daymark.regions.models import Region
-from daymark.regions.projection import (
-    MAX_ZOOM,
-    TILE_SIZE_POINTS,
-    Bounds,
-    expand_bounds,
-    get_resolution,
-)
-from daymark.tiles.mapnik_loader import mapnik
+from daymark.regions.projection import Bounds, expand_bounds, get_resolution
+from daymark.tiles.stylesheet import TILE_SIZE_PIXELS, Stylesheet, build_datasources
 from daymark.tiles.terrain import Terrain
 
-STYLE_DIRECTORY = Path(__file__).parent / "style"
-SCALE_FACTOR = 2
-TILE_SIZE_PIXELS = TILE_SIZE_POINTS * SCALE_FACTOR
 # Covers the half of a symbol or road that extends into the metatile from outside.
-QUERY_MARGIN_POINTS = 12
+QUERY_MARGIN_POINTS = 8
 SHADOW_COLOR = (38, 52, 58)
-LINE_SCALE_PER_ZOOM = 0.76
-FONT_VARIANTS = ((400, "normal"), (400, "italic"), (500, "normal"), (600, "normal"))
 
 
 class Renderer:
     """Renders the map of `regions`. An instance must not be shared between threads."""
 
     def __init__(self, regions: Sequence[Region]) -> None:
-        _register_fonts()
         self._regions = regions
-        self._landcover_map = _load_map("landcover.xml")
-        self._lines_map = _load_map("lines.xml")
-        self._labels_map = _load_map("labels.xml")
+        self._landcover = Stylesheet("landcover.xml")
+        self._lines = Stylesheet("lines.xml")
+        self._labels = Stylesheet("labels.xml")
 
-    def render_metatile(self, origin: Tile, size_tiles: int) -> Image.Image:
-        """Return the square of `size_tiles` by `size_tiles` tiles whose north-west is `origin`."""
-        zoom = origin.z
-        west, _, _, north = mercantile.xy_bounds(origin)
-        extent = size_tiles * TILE_SIZE_POINTS * get_resolution(zoom)
-        bounds = (west, north - extent, west + extent, north)
-        size_pixels = size_tiles * TILE_SIZE_PIXELS
+    def render_tiles(self, metatile: Tile, tiles: Sequence[Tile]) -> Iterator[Image.Image]:
+        """Yield an image for each of `tiles`, which are of one zoom and lie within `metatile`.
 
+        Data is loaded and labels are placed once for the whole metatile, so a tile's pixels do
+        not depend on which of its neighbours are requested with it.
+        """
+        zoom = tiles[0].z
+        bounds = mercantile.xy_bounds(metatile)
         terrain = Terrain([region.elevation_path for region in self._regions], bounds, zoom)
-        datasources = _build_datasources(
+        datasources = build_datasources(
             [*self._read_features(bounds, zoom), *terrain.trace_contours()]
         )
-
-        canvas = mapnik.Image(size_pixels, size_pixels)
-        _draw_map(self._landcover_map, canvas, datasources, bounds, zoom)
-        canvas = _apply_shadow(canvas, terrain.build_shadow_mask(size_pixels))
-        _draw_map(self._lines_map, canvas, datasources, bounds, zoom)
-        _draw_map(self._labels_map, canvas, datasources, bounds, zoom)
-        return _convert_to_pillow(canvas)
+        labels = self._labels.draw_extent(datasources, metatile, zoom)
+        for tile in tiles:
+            image = self._landcover.draw_extent(datasources, tile, zoom).convert("RGB")
+            image.paste(SHADOW_COLOR, mask=terrain.build_shadow_mask(tile, TILE_SIZE_PIXELS))
+            lines = self._lines.draw_extent(datasources, tile, zoom)
+            overlay = Image.alpha_composite(lines, _crop_to_tile(labels, tile))
+            image.paste(overlay, mask=overlay)
+            yield image
 
     def _read_features(self, bounds: Bounds, zoom: int) -> list[StoredFeature]:
         """Return features by descending priority, once each where regions overlap."""
@@ -74,58 +61,7 @@ class Renderer:
         return sorted(features, reverse=True)
 
 
-@cache
-def _register_fonts() -> None:
-    """Register Fira Sans. Mapnik's own DejaVu is the fallback for Georgian and Armenian."""
-    for weight, style in FONT_VARIANTS:
-        mapnik.FontEngine.register_font(str(fontpkg.path("Fira Sans", weight=weight, style=style)))
-
-
-def _load_map(file_name: str) -> mapnik.Map:
-    style_map = mapnik.Map(TILE_SIZE_PIXELS, TILE_SIZE_PIXELS)
-    mapnik.load_map(style_map, str(STYLE_DIRECTORY / file_name), strict=True)
-    return style_map
-
-
-def _build_datasources(features: Iterable[StoredFeature]) -> dict[str, mapnik.Datasource]:
-    context = mapnik.Context()
-    datasources: defaultdict[str, mapnik.Datasource] = defaultdict(mapnik.MemoryDatasource)
-    for feature_id, feature in enumerate(features):
-        mapnik_feature = mapnik.Feature(context, feature_id)
-        mapnik_feature.geometry = mapnik.Geometry.from_wkb(feature.geometry_wkb)
-        mapnik_feature["kind"] = feature.kind
-        mapnik_feature["label"] = feature.label
-        datasources[feature.layer].add_feature(mapnik_feature)
-    return datasources
-
-
-def _draw_map(
-    style_map: mapnik.Map,
-    canvas: mapnik.Image,
-    datasources: dict[str, mapnik.Datasource],
-    bounds: Bounds,
-    zoom: int,
-) -> None:
-    """Draw over `canvas`. A style layer named "roads.labels" reads the feature layer "roads"."""
-    for layer in style_map.layers:
-        feature_layer = layer.name.partition(".")[0]
-        layer.active = feature_layer in datasources
-        layer.datasource = datasources.get(feature_layer)
-    style_map.resize(canvas.width(), canvas.height())
-    style_map.zoom_to_box(mapnik.Box2d(*bounds))
-    variables = {"zoom": zoom, "line_scale": LINE_SCALE_PER_ZOOM ** (MAX_ZOOM - max(zoom, 10))}
-    mapnik.render_with_vars(style_map, canvas, variables, SCALE_FACTOR)
-
-
-def _apply_shadow(canvas: mapnik.Image, shadow_mask: Image.Image) -> mapnik.Image:
-    image = _convert_to_pillow(canvas)
-    image.paste(SHADOW_COLOR, mask=shadow_mask)
-    # Mapnik accepts only encoded images; uncompressed TIFF is the cheapest format that it reads.
-    buffer = io.BytesIO()
-    image.save(buffer, "TIFF")
-    return mapnik.Image.from_buffer(buffer.getvalue())
-
-
-def _convert_to_pillow(canvas: mapnik.Image) -> Image.Image:
-    size = (canvas.width(), canvas.height())
-    return Image.frombytes("RGB", size, canvas.to_string(), "raw", "RGBX")
+def _crop_to_tile(metatile_image: Image.Image, tile: Tile) -> Image.Image:
+    left = tile.x * TILE_SIZE_PIXELS % metatile_image.width
+    top = tile.y * TILE_SIZE_PIXELS % metatile_image.height
+    return metatile_image.crop((left, top, left + TILE_SIZE_PIXELS, top + TILE_SIZE_PIXELS))

@@ -11,6 +11,7 @@ from shapely.geometry.base import BaseGeometry
 
 from daymark.regions.projection import MAX_ZOOM, get_mercator_scale, get_resolution, get_zoom
 
+MIN_FIT_ZOOM = 5
 MIN_BUFFER_ZOOM = 10
 BUFFER_M = 2000
 SIMPLIFICATION_TOLERANCE_M = 5
@@ -40,7 +41,7 @@ def get_fit_zoom(track: BaseGeometry) -> float:
     west, south, east, north = track.bounds
     width, height = ROUTE_VIEWPORT_POINTS
     resolution = max((east - west) / width, (north - south) / height, get_resolution(MAX_ZOOM))
-    return max(get_zoom(resolution), 0)
+    return max(get_zoom(resolution), MIN_FIT_ZOOM)
 
 
 def build_screen_area(track: BaseGeometry, zoom: float) -> BaseGeometry:
@@ -76,11 +77,11 @@ def select_tiles(tracks: Sequence[BaseGeometry], points: Sequence[BaseGeometry])
     return {tile for tile in tiles if tile.z >= min_zoom}
 
 
-def group_tiles(tiles: Iterable[Tile], cell_size: int) -> dict[Tile, list[Tile]]:
-    """Group `tiles` into aligned squares, keyed by their north-west tile, in a stable order."""
+def group_tiles(tiles: Iterable[Tile], zoom_offset: int) -> dict[Tile, list[Tile]]:
+    """Group `tiles` by their ancestor `zoom_offset` levels up, in a stable order."""
     groups = defaultdict(list)
     for tile in sorted(tiles, key=lambda tile: (tile.z, tile.x, tile.y)):
-        groups[Tile(tile.x - tile.x % cell_size, tile.y - tile.y % cell_size, tile.z)].append(tile)
+        groups[mercantile.parent(tile, zoom=tile.z - zoom_offset)].append(tile)
     return dict(groups)
 
 

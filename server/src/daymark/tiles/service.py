@@ -1,19 +1,20 @@
 import fcntl
 import io
-import itertools
 import os
 from collections.abc import Callable, Collection, Iterator, Sequence
 from contextlib import contextmanager
 
 from mercantile import Tile
+from PIL import Image
 
 from daymark.regions.models import Region
 from daymark.storage import write_file_atomically
-from daymark.tiles.renderer import TILE_SIZE_PIXELS, Renderer
+from daymark.tiles.renderer import Renderer
 from daymark.tiles.selection import group_tiles
 from daymark.tiles.storage import get_tile_path, get_tile_version, get_version_directory
 
-METATILE_SIZE = 2
+# A metatile is 2 x 2 tiles. Larger ones load much data that a narrow corridor does not need.
+METATILE_ZOOM_OFFSET = 1
 JPEG_QUALITY = 78
 
 
@@ -34,31 +35,31 @@ def render_missing_tiles(
 
     renderer = Renderer(regions)
     stored_count = 0
-    for origin, required_tiles in group_tiles(tiles, METATILE_SIZE).items():
+    for metatile, required_tiles in group_tiles(tiles, METATILE_ZOOM_OFFSET).items():
         stored_count += len(required_tiles)
-        with _lock_metatile(tile_version, origin):
-            if all(get_tile_path(tile_version, tile).exists() for tile in required_tiles):
+        with _lock_metatile(tile_version, metatile):
+            missing_tiles = [
+                tile for tile in required_tiles if not get_tile_path(tile_version, tile).exists()
+            ]
+            if not missing_tiles:
                 continue
-            for tile, jpeg in _encode_metatile(renderer, origin):
-                write_file_atomically(get_tile_path(tile_version, tile), jpeg)
+            images = renderer.render_tiles(metatile, missing_tiles)
+            for tile, image in zip(missing_tiles, images, strict=True):
+                write_file_atomically(get_tile_path(tile_version, tile), _encode_jpeg(image))
         report_progress(stored_count, len(tiles))
     return tile_version
 
 
-def _encode_metatile(renderer: Renderer, origin: Tile) -> Iterator[tuple[Tile, bytes]]:
-    image = renderer.render_metatile(origin, METATILE_SIZE)
-    for column, row in itertools.product(range(METATILE_SIZE), repeat=2):
-        left, top = column * TILE_SIZE_PIXELS, row * TILE_SIZE_PIXELS
-        tile_image = image.crop((left, top, left + TILE_SIZE_PIXELS, top + TILE_SIZE_PIXELS))
-        buffer = io.BytesIO()
-        tile_image.save(buffer, "JPEG", quality=JPEG_QUALITY, optimize=True)
-        yield Tile(origin.x + column, origin.y + row, origin.z), buffer.getvalue()
+def _encode_jpeg(image: Image.Image) -> bytes:
+    buffer = io.BytesIO()
+    image.save(buffer, "JPEG", quality=JPEG_QUALITY, optimize=True)
+    return buffer.getvalue()
 
 
 @contextmanager
-def _lock_metatile(tile_version: int, origin: Tile) -> Iterator[None]:
+def _lock_metatile(tile_version: int, metatile: Tile) -> Iterator[None]:
     """Keep two workers from rendering the same metatile. A killed worker's lock is released."""
-    lock_path = get_tile_path(tile_version, origin).with_suffix(".lock")
+    lock_path = get_tile_path(tile_version, metatile).with_suffix(".lock")
     lock_path.parent.mkdir(parents=True, exist_ok=True)
     with lock_path.open("a") as lock_file:
         fcntl.flock(lock_file, fcntl.LOCK_EX)

@@ -5,13 +5,15 @@ from collections.abc import Iterator, Sequence
 from pathlib import Path
 
 import contourpy
+import mercantile
 import numpy as np
 import rasterio
 import shapely
+from mercantile import Tile
 from numpy.typing import NDArray
 from PIL import Image
 from rasterio.enums import Resampling
-from rasterio.transform import from_origin
+from rasterio.transform import from_origin, rowcol
 from rasterio.warp import reproject
 
 from daymark.regions.feature_store import StoredFeature
@@ -31,7 +33,9 @@ WEB_MERCATOR = rasterio.CRS.from_epsg(3857)
 CONTOUR_INTERVALS_M = {11: (200, 1000), 12: (100, 500), 13: (50, 200), 14: (20, 100), 15: (20, 100)}
 
 SUN_ALTITUDE = math.radians(48)
-MAX_SHADOW_OPACITY = 0.36
+MAX_SHADOW_OPACITY = 0.42
+# Above 1, level ground stays light.
+SHADOW_GAMMA = 1.4
 
 
 class Terrain:
@@ -39,7 +43,7 @@ class Terrain:
 
     def __init__(self, elevation_paths: Sequence[Path], bounds: Bounds, zoom: int) -> None:
         self._zoom = zoom
-        cell_size_points = 4 if zoom >= 14 else 2
+        cell_size_points = 4 if zoom >= 13 else 2
         self._cell_size = cell_size_points * get_resolution(zoom)
         west, _, east, north = expand_bounds(bounds, MARGIN_CELLS * self._cell_size)
         cell_count = round((east - west) / self._cell_size)
@@ -51,20 +55,16 @@ class Terrain:
         with rasterio.Env(GDAL_CACHEMAX=GDAL_CACHE_BYTES):
             for path in elevation_paths:
                 self._read_elevations(path)
+        self._shadow = self._compute_shadow()
 
-    def build_shadow_mask(self, size_pixels: int) -> Image.Image:
-        """Return the opacity of the shadow under light from the north-west."""
-        south_slope, east_slope = self._get_slopes()
-        illumination = (
-            math.sin(SUN_ALTITUDE)
-            + math.cos(SUN_ALTITUDE) * (east_slope + south_slope) / math.sqrt(2)
-        ) / np.sqrt(1 + east_slope**2 + south_slope**2)
-        opacity = np.nan_to_num(1 - illumination).clip(0, 1) * MAX_SHADOW_OPACITY
-        end = len(opacity) - MARGIN_CELLS
-        return Image.fromarray(np.rint(opacity * 255).astype(np.uint8)).resize(
-            (size_pixels, size_pixels),
-            Image.Resampling.BILINEAR,
-            box=(MARGIN_CELLS, MARGIN_CELLS, end, end),
+    def build_shadow_mask(self, tile: Tile, size_pixels: int) -> Image.Image:
+        """Return the opacity of the hillshade for each pixel of `tile`."""
+        west, south, east, north = mercantile.xy_bounds(tile)
+        (top, bottom), (left, right) = rowcol(
+            self._transform, [west, east], [north, south], op=np.rint
+        )
+        return self._shadow.resize(
+            (size_pixels, size_pixels), Image.Resampling.BILINEAR, box=(left, top, right, bottom)
         )
 
     def trace_contours(self) -> Iterator[StoredFeature]:
@@ -80,12 +80,22 @@ class Terrain:
                 geometry_wkb = shapely.LineString(np.asarray(line)).wkb
                 yield StoredFeature("contours", 0, kind, str(level), geometry_wkb)
 
+    def _compute_shadow(self) -> Image.Image:
+        """Return the shadow opacity of each cell under light from the north-west."""
+        south_slope, east_slope = self._get_slopes()
+        illumination = (
+            math.sin(SUN_ALTITUDE)
+            + math.cos(SUN_ALTITUDE) * (east_slope + south_slope) / math.sqrt(2)
+        ) / np.sqrt(1 + east_slope**2 + south_slope**2)
+        opacity = (1 - illumination).clip(0, 1) ** SHADOW_GAMMA * MAX_SHADOW_OPACITY
+        return Image.fromarray(np.rint(opacity * 255).astype(np.uint8))
+
     def _get_slopes(self) -> tuple[NDArray[np.float64], NDArray[np.float64]]:
-        """Return the rise per ground metre towards the south and towards the east."""
+        """Return the rise per ground metre towards the south and the east; 0 where unknown."""
         ground_cell_sizes = np.array([[self._cell_size / get_mercator_scale(y)] for y in self._y])
         # Coarse cells average slopes away, so low zooms exaggerate the relief.
         exaggeration = 1.2 ** max(12 - self._zoom, 0)
-        south_rise, east_rise = np.gradient(self._elevations * exaggeration)
+        south_rise, east_rise = np.nan_to_num(np.gradient(self._elevations * exaggeration))
         return south_rise / ground_cell_sizes, east_rise / ground_cell_sizes
 
     def _read_elevations(self, path: Path) -> None:

@@ -26,11 +26,11 @@
     <Rule>
       <Filter>[kind] = 'village'</Filter>
       <TextSymbolizer fontset-name="medium" size="9.5 + 4.5 * @line_scale" fill="#2c3036" halo-fill="#fcfbf5d9" halo-radius="1.5"
-        wrap-width="80" margin="3" avoid-edges="true" placement-type="simple" placements="C,S,N,E,W,SE,SW,NE,NW" dx="5" dy="5">[label]</TextSymbolizer>
+        wrap-width="80" margin="6" avoid-edges="true" placement-type="simple" placements="C,S,N,E,W,SE,SW,NE,NW" dx="5" dy="5">[label]</TextSymbolizer>
     </Rule>
     <Rule>
       <TextSymbolizer fontset-name="regular" size="9 + 3 * @line_scale" fill="#33373d" halo-fill="#fcfbf5d9" halo-radius="1.4"
-        wrap-width="70" margin="3" avoid-edges="true" placement-type="simple" placements="C,S,N,E,W,SE,SW,NE,NW" dx="5" dy="5">[label]</TextSymbolizer>
+        wrap-width="70" margin="8" avoid-edges="true" placement-type="simple" placements="C,S,N,E,W,SE,SW,NE,NW" dx="5" dy="5">[label]</TextSymbolizer>
     </Rule>
   </Style>
 
@@ -80,7 +80,7 @@
   <Style name="contour-labels">
     <Rule>
       <Filter>[kind] = 'index' and @zoom >= 12</Filter>
-      <TextSymbolizer fontset-name="italic" size="9" fill="#765730" halo-fill="#f7f7eba6" halo-radius="1.1" placement="line"
+      <TextSymbolizer fontset-name="italic" size="9" fill="#765730" halo-fill="#f7f7eba6" halo-radius="1" halo-rasterizer="fast" placement="line"
         spacing="300" repeat-distance="180" max-char-angle-delta="15" margin="14" avoid-edges="true">[label]</TextSymbolizer>
     </Rule>
   </Style>

@@ -4,14 +4,14 @@
   The app draws the route in saturated blue and the traveller in orange, so neither appears here.
   Dashed lines are never clipped, which keeps their phase continuous across metatiles.
 -->
-<Map srs="epsg:3857" buffer-size="16">
+<Map srs="epsg:3857" buffer-size="8">
   <Style name="contours" filter-mode="first">
     <Rule>
       <Filter>[kind] = 'index'</Filter>
-      <LineSymbolizer stroke="#94744a" stroke-opacity="0.55" stroke-width="0.7" />
+      <LineSymbolizer stroke="#94744a" stroke-opacity="0.55" stroke-width="0.7" clip="true" rasterizer="fast" />
     </Rule>
     <Rule>
-      <LineSymbolizer stroke="#94744a" stroke-opacity="0.3" stroke-width="0.45" />
+      <LineSymbolizer stroke="#94744a" stroke-opacity="0.3" stroke-width="0.45" clip="true" rasterizer="fast" />
     </Rule>
   </Style>
 
@@ -67,7 +67,7 @@
     </Rule>
     <Rule>
       <Filter>[kind] = 'cycleway'</Filter>
-      <LineSymbolizer stroke="#93539b" stroke-width="0.3 + 1.1 * @line_scale" stroke-dasharray="5,1.5" stroke-linejoin="round" />
+      <LineSymbolizer stroke="#93539b" stroke-width="0.1 + 1.3 * @line_scale" stroke-dasharray="5,1.5" stroke-linejoin="round" />
     </Rule>
     <Rule>
       <Filter>[kind] = 'alpine_path'</Filter>
@@ -110,11 +110,11 @@
   <Style name="roads" filter-mode="first">
     <Rule>
       <Filter>[kind] = 'trunk'</Filter>
-      <LineSymbolizer stroke="#f0d88c" stroke-width="5.6 * @line_scale" stroke-linejoin="round" stroke-linecap="round" />
+      <LineSymbolizer stroke="#f2de92" stroke-width="5.6 * @line_scale" stroke-linejoin="round" stroke-linecap="round" />
     </Rule>
     <Rule>
       <Filter>[kind] = 'primary'</Filter>
-      <LineSymbolizer stroke="#f8e6a2" stroke-width="5 * @line_scale" stroke-linejoin="round" stroke-linecap="round" />
+      <LineSymbolizer stroke="#f8eaac" stroke-width="5 * @line_scale" stroke-linejoin="round" stroke-linecap="round" />
     </Rule>
     <Rule>
       <Filter>[kind] = 'secondary'</Filter>
