@@ -3,7 +3,7 @@ import './systemBars.css';
 import dayjs from 'dayjs';
 import { type ReactNode, useEffect, useState } from 'react';
 
-import { fontFamilies } from '@/constants/theme';
+import { colors, fontFamilies } from '@/constants/theme';
 
 import type { SimulatedPhone } from '../../simulator/SimulatedPhone';
 import { useObservableState } from '../useObservableState';
@@ -25,25 +25,21 @@ export function SystemBars({ phone }: { phone: SimulatedPhone }): ReactNode {
   }, []);
 
   return (
-    <div aria-hidden className="system-bars">
-      <svg width="100%" height="100%">
-        <clipPath id="system-bar-shapes">
-          <text className="status-time" y={6} fontSize={16} fontFamily={fontFamilies.semibold}>
-            {dayjs(now).format('H:mm')}
-          </text>
-          <path className="status-icon" d={isAirplaneMode ? AIRPLANE_PATH : SIGNAL_PATH} />
-          <path className="status-icon" d={BATTERY_PATH} />
-          <rect
-            className="status-icon"
-            x={27.5}
-            y={-4}
-            width={(batteryPercent ?? 0) / 5}
-            height={8}
-            rx={2}
-          />
-          <rect className="home-indicator" x={-67} y={-13} width={134} height={5} rx={2.5} />
-        </clipPath>
-      </svg>
-    </div>
+    <svg aria-hidden className="system-bars" width="100%" height="100%" fill={colors.textHeading}>
+      <text className="status-time" y={6} fontSize={16} fontFamily={fontFamilies.semibold}>
+        {dayjs(now).format('H:mm')}
+      </text>
+      <path className="status-icon" d={isAirplaneMode ? AIRPLANE_PATH : SIGNAL_PATH} />
+      <path className="status-icon" d={BATTERY_PATH} />
+      <rect
+        className="status-icon"
+        x={27.5}
+        y={-4}
+        width={(batteryPercent ?? 0) / 5}
+        height={8}
+        rx={2}
+      />
+      <rect className="home-indicator" x={-67} y={-13} width={134} height={5} rx={2.5} />
+    </svg>
   );
 }

@@ -24,13 +24,10 @@
   padding: var(--inset-top) 0 var(--inset-bottom) !important;
 }
 
-/* The shapes are black over light content and white over dark content. */
 .system-bars {
   position: fixed;
   inset: 0;
   pointer-events: none;
-  clip-path: url(#system-bar-shapes);
-  backdrop-filter: blur(12px) grayscale(1) contrast(100) invert(1);
 }
 
 .status-time {
