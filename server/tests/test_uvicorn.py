@@ -92,3 +92,5 @@ def test_schemathesis_finds_no_server_error_or_schema_violation(
     ]
 
     result = subprocess.run(command, env=environment, cwd=tmp_path, capture_output=True, text=True)
+
+    assert result.returncode == 0, result.stdout + result.stderr

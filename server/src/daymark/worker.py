@@ -31,6 +31,8 @@ celery_app.conf.update(
     task_acks_late=True,
     task_reject_on_worker_lost=True,
     task_ignore_result=True,
+    # On Redis, 0 is the highest priority and 9 the lowest.
+    task_default_priority=6,
     broker_connection_retry_on_startup=True,
     broker_connection_max_retries=None,
     beat_schedule={

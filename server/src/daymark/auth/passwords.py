@@ -12,8 +12,8 @@ password_context = CryptContext(schemes=["bcrypt_sha256"])
 
 @cache
 def _get_hashing_limiter() -> anyio.CapacityLimiter:
-    """Limit hashing to a quarter of the cores, so that a login burst delays only other logins."""
-    return anyio.CapacityLimiter(max(1, (os.cpu_count() or 1) // 4))
+    """Limit hashing to half of the cores, so that a login burst delays only other logins."""
+    return anyio.CapacityLimiter(max(1, (os.cpu_count() or 1) // 2))
 
 
 async def hash_password(password: str) -> str:

@@ -1,5 +1,8 @@
 """Derivation of the track that travellers receive from the one that the operator publishes."""
 
+import math
+
+import numpy as np
 from sqlalchemy.orm import Session
 
 from daymark.backoffice.schemas import DirectionInput, TrackInput
@@ -19,7 +22,7 @@ MAX_DISTANCE_RATIO = 1.05
 def build_track_document(
     session: Session, track_id: str, version: int, track_input: TrackInput
 ) -> Track:
-    geometry = list(map(_round_position, fill_missing_elevations(session, track_input.geometry)))
+    geometry = _round_geometry(fill_missing_elevations(session, track_input.geometry))
     statistics = compute_statistics(geometry)
     if statistics.distance_m == 0:
         raise InvalidInputError("geometry has a length of 0 m", ("body", "geometry"))
@@ -53,13 +56,17 @@ def build_track_document(
     )
 
 
-def _round_position(position: Position) -> Position:
-    lon, lat, elevation = position
-    return (
-        round(lon, COORDINATE_DECIMALS),
-        round(lat, COORDINATE_DECIMALS),
-        None if elevation is None else round(elevation, ELEVATION_DECIMALS),
-    )
+def _round_geometry(geometry: list[Position]) -> list[Position]:
+    lons, lats, elevations = np.array(geometry, dtype=np.float64).T
+    return [
+        (lon, lat, None if math.isnan(elevation) else elevation)
+        for lon, lat, elevation in zip(
+            lons.round(COORDINATE_DECIMALS).tolist(),
+            lats.round(COORDINATE_DECIMALS).tolist(),
+            elevations.round(ELEVATION_DECIMALS).tolist(),
+            strict=True,
+        )
+    ]
 
 
 def _build_directions(
