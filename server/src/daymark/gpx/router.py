@@ -1,19 +1,19 @@
 from dataclasses import replace
 
-from fastapi import APIRouter, Depends, UploadFile
+from fastapi import UploadFile
 
-from daymark.backoffice.dependencies import require_api_key
+from daymark.backoffice.routing import create_backoffice_router
 from daymark.database import DatabaseSession
-from daymark.errors import InvalidInputError, describe_errors
+from daymark.errors import InvalidInputError
 from daymark.gpx.elevation import fill_missing_elevations
 from daymark.gpx.reader import GpxError, read_gpx
 from daymark.gpx.schemas import GpxImport
 from daymark.gpx.service import build_gpx_import
 
-router = APIRouter(tags=["backoffice"], dependencies=[Depends(require_api_key)])
+router = create_backoffice_router()
 
 
-@router.post("/backoffice/gpx", operation_id="importGpx", responses=describe_errors(400, 401, 413))
+@router.post("/gpx")
 def import_gpx(file: UploadFile, session: DatabaseSession) -> GpxImport:
     """Convert a GPX file of up to 25 MiB and 200,000 points to the values for a track's `PUT`.
 

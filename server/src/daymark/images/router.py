@@ -6,7 +6,7 @@ from fastapi.concurrency import run_in_threadpool
 from fastapi.responses import FileResponse
 
 from daymark.auth.dependencies import get_current_user_id
-from daymark.backoffice.dependencies import require_api_key
+from daymark.backoffice.routing import create_backoffice_router
 from daymark.database import run_in_transaction
 from daymark.errors import InvalidInputError, NotFoundError, describe_errors
 from daymark.images.processing import ImageError, process_image
@@ -15,15 +15,10 @@ from daymark.images.service import get_image_path, store_image
 from daymark.schemas import SHA256_PATTERN, build_image_url
 
 router = APIRouter()
+backoffice_router = create_backoffice_router()
 
 
-@router.post(
-    "/backoffice/images",
-    operation_id="uploadImage",
-    tags=["backoffice"],
-    dependencies=[Depends(require_api_key)],
-    responses=describe_errors(400, 401, 413),
-)
+@backoffice_router.post("/images")
 async def upload_image(file: UploadFile) -> UploadedImage:
     """Store a JPEG, PNG, WebP or AVIF picture of up to 25 MiB and 64 megapixels.
 
@@ -41,7 +36,6 @@ async def upload_image(file: UploadFile) -> UploadedImage:
 
 @router.get(
     "/images/{sha256}",
-    operation_id="getImage",
     tags=["images"],
     dependencies=[Depends(get_current_user_id)],
     response_class=FileResponse,
