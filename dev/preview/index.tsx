@@ -6,6 +6,7 @@ import { createAppServices } from '@/services/createAppServices';
 import { PreviewPage } from './panel/PreviewPage';
 import { createPreviewDevice } from './phone/createPreviewDevice';
 import { followVisibleTrack } from './phone/followVisibleTrack';
+import { installBackButton } from './phone/installBackButton';
 import { startSimulator } from './phone/startSimulator';
 import { SystemBars } from './phone/SystemBars';
 
@@ -19,6 +20,7 @@ function registerApp(): void {
   const services = createAppServices(device, { apiUrl });
   device.location.defineTrackingTask(services.tracking.recordFixes);
   followVisibleTrack(services, simulator.traveller);
+  installBackButton();
   window.simulator = simulator;
 
   registerRootComponent(() => (

@@ -50,6 +50,7 @@ export class AppDriver {
   async signIn(account: keyof typeof accounts = 'traveller'): Promise<void> {
     await this.submitSignIn(accounts[account]);
     await this.getButton('Settings').waitFor();
+    await this.getText('Looking for your bookings').waitFor({ state: 'hidden' });
   }
 
   /** Starts on Trips. */

@@ -28,6 +28,8 @@ export const test = baseTest.extend<Fixtures>({
   app: [
     async ({ page, simulator }, provide) => {
       page.on('pageerror', (error) => console.error('Uncaught error in the page:', error));
+      // On a development server, a saved file would otherwise reload the app in mid-test.
+      await page.routeWebSocket(/\/(hot|message)\b/, () => {});
       await page.addInitScript(setInitialClock);
       await page.goto(`/?phone&api=${process.env.API_URL}`);
       await provide(new AppDriver(page, simulator));

@@ -1,13 +1,13 @@
 import { resolve } from 'node:path';
 
-import type { Page } from '@playwright/test';
+import { expect, type Page, type Request } from '@playwright/test';
 
 import { test } from './fixtures';
 import { applyLongNames } from './longNames';
 
 const OUTPUT_DIRECTORY = resolve(__dirname, '../../../screenshots');
-/** Covers a screen transition, a sheet's spring, and the fade of photos and tiles. */
-const ANIMATION_DURATION_MS = 700;
+const TRANSITION_DURATION_MS = 600;
+const FADE_DURATION_MS = 300;
 
 export interface SceneOptions {
   hasLongNames: boolean;
@@ -18,13 +18,24 @@ interface SceneFixtures {
   captureScreen(name: string): Promise<void>;
 }
 
-async function waitUntilDrawn(page: Page): Promise<void> {
-  await page.waitForTimeout(ANIMATION_DURATION_MS);
+function trackPendingImages(page: Page): Set<Request> {
+  const requests = new Set<Request>();
+  page.on('request', (request) => request.url().includes('/images/') && requests.add(request));
+  page.on('requestfinished', (request) => requests.delete(request));
+  page.on('requestfailed', (request) => requests.delete(request));
+  page.on('domcontentloaded', () => requests.clear());
+  return requests;
+}
+
+async function waitUntilDrawn(page: Page, pendingImages: Set<Request>): Promise<void> {
+  await page.waitForTimeout(TRANSITION_DURATION_MS);
+  await expect.poll(() => pendingImages.size).toBe(0);
   await page.waitForFunction(
     () =>
       !document.querySelector('canvas[aria-busy]') &&
       [...document.images].every((image) => image.complete || image.loading === 'lazy'),
   );
+  await page.waitForTimeout(FADE_DURATION_MS);
 }
 
 export const scene = test.extend<SceneFixtures & SceneOptions>({
@@ -37,8 +48,9 @@ export const scene = test.extend<SceneFixtures & SceneOptions>({
     await context.route(`${process.env.API_URL}/settings`, (route) =>
       route.fulfill({ json: route.request().postDataJSON() }),
     );
+    const pendingImages = trackPendingImages(page);
     await provide(async (name) => {
-      await waitUntilDrawn(page);
+      await waitUntilDrawn(page, pendingImages);
       await page.screenshot({ path: resolve(OUTPUT_DIRECTORY, project.name, `${name}.png`) });
     });
   },
