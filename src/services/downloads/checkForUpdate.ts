@@ -11,6 +11,7 @@ export async function checkForUpdate(
   { api, database, store }: ServiceContext,
   userId: string,
   trip: Trip,
+  signal: AbortSignal,
 ): Promise<void> {
   const key = { userId, tripId: trip.id };
   const { installed, comparedManifestSha256 } = selectDownloadEntry(store.getState(), trip.id);
@@ -31,7 +32,7 @@ export async function checkForUpdate(
 
   if (trip.package.state !== 'ready') return;
   if (trip.package.manifestSha256 === comparedManifestSha256) return;
-  const manifest = await api.bindToUser(userId).getPackageManifest(trip.id);
+  const manifest = await api.bindToUser(userId).getPackageManifest(trip.id, signal);
   if (manifest.state !== 'ready') return;
   const storedParts = await database.read((connection) => listStoredParts(connection, key));
   reportResult({

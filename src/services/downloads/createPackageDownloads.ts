@@ -28,7 +28,7 @@ export interface PackageDownloads {
   /** Aborts every transfer, and starts none until `restoreDownloads` is called. */
   stopDownloads(): Promise<void>;
   /** Brings the downloads in line with the trips that a sync has stored. */
-  checkForUpdates(): Promise<void>;
+  checkForUpdates(signal: AbortSignal): Promise<void>;
 }
 
 export function createPackageDownloads(context: ServiceContext): PackageDownloads {
@@ -112,12 +112,12 @@ export function createPackageDownloads(context: ServiceContext): PackageDownload
   }
 
   // Not a command, because its requests must not delay a tap on Cancel.
-  async function checkForUpdates(): Promise<void> {
+  async function checkForUpdates(signal: AbortSignal): Promise<void> {
     const userId = requireUserId(store);
     await runCommand(removeOrphanedDownloads);
     await runCommand(resumeDownloads);
     for (const trip of await database.read((connection) => listTrips(connection, userId))) {
-      await checkForUpdate(context, userId, trip);
+      await checkForUpdate(context, userId, trip, signal);
     }
   }
 

@@ -10,7 +10,7 @@ import { removeOldTiles } from '@/services/downloads/removeOldTiles';
 import type { TransferContext } from '@/services/downloads/TransferContext';
 import { getBackoffDelayMs, waitForDelay } from '@/services/sync/backoff';
 
-const REQUIRED_FREE_SPACE_FACTOR = 2;
+export const REQUIRED_FREE_SPACE_FACTOR = 2;
 /** Also the number of parts that are in memory at once. */
 const CONCURRENT_PART_COUNT = 3;
 const MAX_RETRIES_WITHOUT_PROGRESS = 2;
