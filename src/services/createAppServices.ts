@@ -7,11 +7,17 @@ import { createHttpClient } from '@/api/sendRequest';
 import { createDatabase } from '@/database/Database';
 import type { DeviceServices } from '@/platform/DeviceServices';
 import { type Auth, createAuth } from '@/services/createAuth';
-import { createPackageDownloads } from '@/services/downloads/createPackageDownloads';
+import {
+  createPackageDownloads,
+  type PackageDownloads,
+} from '@/services/downloads/createPackageDownloads';
 import { createQueryClient } from '@/services/localQueries';
 import type { AppConfig, ServiceContext } from '@/services/ServiceContext';
 import { createSync, type Sync } from '@/services/sync/createSync';
-import { createSessionTracking } from '@/services/tracking/createSessionTracking';
+import {
+  createSessionTracking,
+  type SessionTracking,
+} from '@/services/tracking/createSessionTracking';
 import { selectUserId, signInExpired } from '@/store/authSlice';
 import { createStore } from '@/store/createStore';
 
@@ -19,8 +25,8 @@ export interface AppServices extends ServiceContext {
   persistor: Persistor;
   auth: Auth;
   sync: Sync;
-  downloads: ReturnType<typeof createPackageDownloads>;
-  tracking: ReturnType<typeof createSessionTracking>;
+  downloads: PackageDownloads;
+  tracking: SessionTracking;
 }
 
 /** Wires the services and starts nothing, so it is safe in a headless launch. */
@@ -43,7 +49,7 @@ export function createAppServices(device: DeviceServices, { apiUrl }: AppConfig)
 
   const downloads = createPackageDownloads(context);
   const tracking = createSessionTracking(context);
-  const sync = createSync(context, () => downloads.checkForUpdates());
+  const sync = createSync(context, downloads.checkForUpdates);
   const services = { ...context, persistor, downloads, tracking, sync };
   return { ...services, auth: createAuth(services, authApi, tokenStore) };
 }

@@ -11,7 +11,7 @@ export async function startAppServices(services: AppServices): Promise<() => Pro
   const { auth, device, downloads, persistor, queryClient, store, sync, tracking } = services;
   const { reportError } = device.crashReporting;
 
-  await rehydrateStore(persistor);
+  await rehydrateStore(persistor, device.stateStorage);
   // The iOS keychain keeps the tokens of an earlier installation.
   if (selectUserId(store.getState()) === null) auth.discardTokens().catch(reportError);
   // The itinerary must open even if one of these fails.

@@ -2,6 +2,7 @@ import { combineReducers, configureStore, type Store } from '@reduxjs/toolkit';
 import {
   createTransform,
   FLUSH,
+  KEY_PREFIX,
   PERSIST,
   type Persistor,
   persistReducer,
@@ -23,6 +24,8 @@ declare module 'redux-persist/es/types' {
   }
 }
 
+const PERSIST_KEY = 'root';
+
 const rootReducer = combineReducers({
   auth: authReducer,
   settings: settingsReducer,
@@ -43,7 +46,7 @@ const lastSyncedAtTransform = createTransform<SyncStatus, Pick<SyncStatus, 'last
 /** The store reads and writes nothing in `storage` until `rehydrateStore` is called. */
 export function createStore(storage: KeyValueStorage): { store: AppStore; persistor: Persistor } {
   const persistConfig = {
-    key: 'root',
+    key: PERSIST_KEY,
     version: 1,
     storage,
     blacklist: ['tracking'],
@@ -59,7 +62,15 @@ export function createStore(storage: KeyValueStorage): { store: AppStore; persis
   return { store, persistor: persistStore(store, { manualPersist: true }) };
 }
 
-export function rehydrateStore(persistor: Persistor): Promise<void> {
+/** Rejects, and can be called again, when `storage` cannot be read. */
+export async function rehydrateStore(
+  persistor: Persistor,
+  storage: KeyValueStorage,
+): Promise<void> {
+  // redux-persist treats a failed read as an empty state and saves it, which would sign the user
+  // out. iOS fails the read in a background launch before the phone's first unlock.
+  await storage.getItem(KEY_PREFIX + PERSIST_KEY);
+
   return new Promise((resolve) => {
     if (persistor.getState().bootstrapped) return resolve();
     const unsubscribe = persistor.subscribe(() => {

@@ -11,6 +11,8 @@ interface TestServicesOptions {
   /** The traveller account's trips. Defaults to the 3-day walk with id "walk". */
   trips?: TripFixture[];
   phone?: Partial<PhoneConditions>;
+  /** A device with stored data. Defaults to a new one with the conditions in `phone`. */
+  device?: TestDevice;
   /** Defaults to true: the traveller is signed in and synced. */
   isSignedIn?: boolean;
   /** Defaults to false, so that no WebSocket event starts a sync in the middle of a test. */
@@ -34,7 +36,7 @@ export async function createTestServices(options: TestServicesOptions = {}): Pro
   const { trips, phone, isSignedIn = true, hasLiveUpdates = false } = options;
   const fakeApi = await startFakeApi({ trips });
   fakeApi.events.isMuted = !hasLiveUpdates;
-  const device = createTestDevice(phone);
+  const device = options.device ?? createTestDevice(phone);
 
   function launchServices(): AppServices {
     const services = createAppServices(device, { apiUrl: fakeApi.url });
@@ -60,6 +62,7 @@ export async function createTestServices(options: TestServicesOptions = {}): Pro
     },
 
     async dispose() {
+      fakeApi.faults.clearFaults();
       await stopServices?.();
       await fakeApi.close();
       device.dispose();

@@ -18,7 +18,7 @@ export interface Sync {
 
 export function createSync(
   context: ServiceContext,
-  checkForDownloadUpdates: () => Promise<void>,
+  checkForDownloadUpdates: (signal: AbortSignal) => Promise<void>,
 ): Sync {
   const { device, store } = context;
 
@@ -43,8 +43,8 @@ export function createSync(
     let problem = await attemptOperation(pullTrips, signal);
     // A pull that failed on one trip has still updated the others.
     if (problem !== 'offline' && !signal.aborted) {
-      const updateCheckProblem = await attemptOperation(checkForDownloadUpdates, signal);
-      problem ??= updateCheckProblem;
+      const checkProblem = await attemptOperation(() => checkForDownloadUpdates(signal), signal);
+      problem ??= checkProblem;
     }
     if (signal.aborted) store.dispatch(syncCancelled());
     else if (problem) store.dispatch(syncFailed(problem));
