@@ -13,28 +13,31 @@ import { useDayNavigation } from '@/hooks/useDayNavigation';
 import { useExternalActions } from '@/hooks/useExternalActions';
 import type { MapDestination } from '@/platform/DeviceServices';
 
-/** An item's photo, numbers, contacts and directions. Renders nothing when it has none of them. */
+/** An item's contacts and directions, on a card if it also has a photo or booking numbers. */
 export function BookingCard({ item }: { item: ItineraryItem }): ReactNode {
   const destination = getItemDestination(item);
   const hasPhoto = item.kind === 'accommodation' || item.imageUrl !== null;
   const hasNumbers = Boolean(item.reservationNo || item.confirmationNo);
-  const hasContacts = Boolean(item.contactPhone || item.contactEmail || item.address);
   const hasLocation = Boolean(destination.coordinates || destination.address);
-  const hasBody = hasNumbers || hasContacts || hasLocation;
+  const hasLinks = hasLocation || Boolean(item.contactPhone || item.contactEmail);
 
-  if (!hasPhoto && !hasNumbers && !hasContacts) {
-    return hasLocation && <DirectionButtons destination={destination} />;
-  }
+  const links = hasLinks && (
+    <View>
+      <ContactLinks item={item} />
+      {hasLocation && <DirectionButtons destination={destination} />}
+    </View>
+  );
+  if (!hasPhoto && !hasNumbers) return links && <View className="-my-2">{links}</View>;
+
   return (
     <View style={shadows.card} className="mt-1.5 rounded-2xl border border-border bg-background">
       <View className="overflow-hidden rounded-2xl">
         {hasPhoto && <Photo imageUrl={item.imageUrl} className="h-28" />}
-        {hasBody && (
+        {(hasNumbers || hasLinks) && (
           <View className="px-3.5 py-1.5">
             {hasNumbers && <BookingNumbers item={item} />}
-            {hasNumbers && hasContacts && <View className="my-1 h-px bg-border" />}
-            <ContactLinks item={item} />
-            {hasLocation && <DirectionButtons destination={destination} />}
+            {hasNumbers && hasLinks && <View className="my-1 h-px bg-border" />}
+            {links}
           </View>
         )}
       </View>

@@ -48,7 +48,7 @@ export function DayMap({ track, destination, direction }: DayMapProps): ReactNod
   const tabBarHeight = useBottomTabBarHeight();
   const cameraRef = useRef<MapCamera>(null);
   const [readyCount, setReadyCount] = useState(0);
-  const [padding, updatePadding] = useMapPadding();
+  const [padding, measurePanel] = useMapPadding();
   const [layers, setLayers] = useState(ALL_LAYERS);
   const [isLayersSheetOpen, setIsLayersSheetOpen] = useState(false);
   const [selectedPin, setSelectedPin] = useState<Landmark | null>(null);
@@ -122,10 +122,7 @@ export function DayMap({ track, destination, direction }: DayMapProps): ReactNod
         )}
 
         <View pointerEvents="box-none" className="absolute inset-0">
-          <View
-            pointerEvents="box-none"
-            onLayout={({ nativeEvent }) => updatePadding({ top: nativeEvent.layout.height })}
-          >
+          <View pointerEvents="box-none" onLayout={(event) => measurePanel('top', event)}>
             <MapHeader />
           </View>
           <MapControls
@@ -135,7 +132,7 @@ export function DayMap({ track, destination, direction }: DayMapProps): ReactNod
           />
           <View
             pointerEvents="box-none"
-            onLayout={({ nativeEvent }) => updatePadding({ bottom: nativeEvent.layout.height })}
+            onLayout={(event) => measurePanel('bottom', event)}
             style={{ paddingBottom: tabBarHeight }}
             className="shrink"
           >

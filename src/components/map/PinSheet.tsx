@@ -45,7 +45,7 @@ export function PinSheet({ pin, onClose }: PinSheetProps): ReactNode {
       <View className="mt-4 flex-row flex-wrap items-center gap-2">
         <Pill
           label={LANDMARK_STYLES[pin.kind].label}
-          tone={pin.kind === 'poi' ? 'primary' : 'warning'}
+          tone={pin.kind === 'accommodation' ? 'warning' : 'primary'}
         />
         <AppText variant="caption">
           {offset ? `${position}, ${offset}` : `${position} of the route`}

@@ -7,10 +7,11 @@ import { getMetresPerLonDegree } from '@/domain/geo';
 import type { Bounds, Coordinates } from '@/domain/models';
 import type { Route } from '@/domain/route/buildRoute';
 import { getDirectionArrows } from '@/domain/route/directionArrows';
+import { useLiveMap } from '@/hooks/useLiveMap';
 import { useServices } from '@/hooks/useServices';
 
 /** The distance between arrows along the line, as a share of a 256-point tile. */
-const SPACING_IN_TILES = 0.45;
+const SPACING_IN_TILES = 0.6;
 /** Beyond this zoom no arrows are added, which bounds their number on a long route. */
 const MAX_ZOOM = 17;
 
@@ -32,12 +33,14 @@ function isInside({ lat, lon }: Coordinates, { west, south, east, north }: Bound
   return lat >= south && lat <= north && lon >= west && lon <= east;
 }
 
-/** Direction arrows, evenly spaced on the screen at any zoom. Only the visible ones are mounted. */
+/** Direction arrows on the part of the route that is ahead and in view, spaced by zoom. */
 export function ArrowLayer({ route }: { route: Route }): ReactNode {
   const viewport = use(ViewportContext);
+  const progressM = useLiveMap().guidance?.progressM ?? 0;
   const spacingM = getSpacingM(route, viewport);
   const arrows = useMemo(() => getDirectionArrows(route, spacingM), [route, spacingM]);
   return arrows
+    .filter(({ alongM }) => alongM > progressM)
     .filter(({ coordinates }) => !viewport || isInside(coordinates, viewport.bounds))
     .map(({ alongM, ...arrow }) => <Arrow key={alongM} {...arrow} />);
 }

@@ -20,13 +20,13 @@ export const PinLayer = memo(function PinLayer({ pins, onSelect }: PinLayerProps
       key={pin.id}
       coordinates={pin.coordinates}
       size={TOUCH_TARGET_SIZE}
-      zIndex={pin.kind === 'accommodation' ? Z_INDEXES.accommodation : Z_INDEXES.pin}
+      zIndex={pin.isBooked ? Z_INDEXES.accommodation : Z_INDEXES.pin}
       accessibilityLabel={`${LANDMARK_STYLES[pin.kind].label}: ${pin.name}`}
       onPress={() => onSelect(pin)}
       testID={`${pin.kind}-pin`}
     >
       <View className="h-11 w-11 items-center justify-center">
-        <LandmarkIcon kind={pin.kind} />
+        <LandmarkIcon kind={pin.kind} isBooked={pin.isBooked} />
       </View>
     </Marker>
   ));

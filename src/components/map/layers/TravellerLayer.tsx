@@ -52,6 +52,7 @@ const CompletedLine = memo(function CompletedLine({
       color={colors.trackCompleted}
       width={TRACK_WIDTH}
       zIndex={Z_INDEXES.completedTrack}
+      testID="completed-line"
     />
   );
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { LANDMARK_ICON_SIZE, LandmarkIcon } from '@/components/map/LandmarkIcon';
+import { LandmarkIcon } from '@/components/map/LandmarkIcon';
 import { Z_INDEXES } from '@/components/map/layers/zIndexes';
 import type { Coordinates } from '@/domain/models';
 import { useServices } from '@/hooks/useServices';
@@ -10,11 +10,11 @@ export function TurnMarker({ coordinates }: { coordinates: Coordinates }): React
   return (
     <Marker
       coordinates={coordinates}
-      size={LANDMARK_ICON_SIZE}
+      size={32}
       zIndex={Z_INDEXES.turn}
       accessibilityLabel="Selected turn"
     >
-      <LandmarkIcon kind="direction" />
+      <LandmarkIcon kind="direction" isBooked={false} />
     </Marker>
   );
 }

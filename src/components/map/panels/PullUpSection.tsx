@@ -68,11 +68,11 @@ export function PullUpSection({ label, summary, children }: PullUpSectionProps):
             aria-label={label}
             aria-expanded={isExpanded}
             onPress={() => animateTo(!isExpanded)}
-            className="absolute inset-0 items-center pt-2 active:opacity-50"
+            className="absolute inset-0 items-center pt-1.5 active:opacity-50"
           >
             <View className="h-1 w-10 rounded-full bg-borderStrong" />
           </Pressable>
-          <View pointerEvents="none" className="pt-4">
+          <View pointerEvents="none" className="pt-[18px]">
             {summary}
           </View>
         </View>

@@ -82,7 +82,7 @@ function ProgressSummary({ guidance, profile, lengthM }: ProgressSummaryProps): 
       {climbLeft !== null && (
         <View className="mt-2 flex-row items-end gap-3">
           <ProgressProfile profile={profile} fraction={guidance.progressM / lengthM} />
-          <View accessible aria-label={`Climb left: ${climbLeft}`} className="min-w-[30%]">
+          <View accessible aria-label={`Climb left: ${climbLeft}`} className="min-w-[31%]">
             <AppText weight="semibold" color="textHeading">
               {climbLeft}
             </AppText>

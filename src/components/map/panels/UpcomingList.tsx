@@ -47,9 +47,12 @@ function UpcomingRow({
   onPress(): void;
 }): ReactNode {
   const { units } = useSettings().settings;
-  const { kind, name } = landmark;
+  const { kind, name, isBooked } = landmark;
   const distance = formatShortDistance(landmark.distanceM, units);
-  const details = [LANDMARK_STYLES[kind].label, formatRouteOffset(landmark.offsetM, units)]
+  const details = [
+    isBooked ? 'Tonight' : LANDMARK_STYLES[kind].label,
+    formatRouteOffset(landmark.offsetM, units),
+  ]
     .filter(Boolean)
     .join(' · ');
   const isTurn = kind === 'direction';
@@ -62,7 +65,7 @@ function UpcomingRow({
       onPress={onPress}
       className="min-h-12 flex-row items-center gap-2.5 py-1.5 active:opacity-60"
     >
-      <LandmarkIcon kind={kind} />
+      <LandmarkIcon kind={kind} isBooked={isBooked} />
       <View className="flex-1">
         <AppText weight={isTurn ? 'regular' : 'medium'}>{name}</AppText>
         {!isTurn && <AppText variant="caption">{details}</AppText>}
