@@ -1,7 +1,7 @@
 """Read the line and the waypoints of a GPX 1.0 or 1.1 file."""
 
 from dataclasses import dataclass
-from itertools import chain, pairwise
+from itertools import accumulate, chain
 
 from lxml import etree
 
@@ -9,7 +9,7 @@ from daymark.gpx.schemas import GpxWaypoint
 from daymark.gpx.statistics import Position, compute_cumulative_distances
 
 MAX_FILE_BYTES = 25 * 1024 * 1024
-MAX_TAG_COUNT = 1_500_000
+MAX_MARKUP_COUNT = 1_700_000
 MAX_POINT_COUNT = 200_000
 MAX_WAYPOINT_COUNT = 10_000
 MAX_SEGMENT_GAP_M = 200
@@ -42,8 +42,7 @@ def read_gpx(data: bytes) -> GpxDocument:
     """Return the tracks of `data`, or else its routes, joined in file order into one line."""
     root = _parse_root(data)
     segments = [[_read_position(point) for point in points] for points in _find_segments(root)]
-    _check_gaps(segments)
-    geometry = list(chain.from_iterable(segments))
+    geometry = _join_segments(segments)
     if all(position[:2] == geometry[0][:2] for position in geometry):
         raise GpxError("The file has no line: all track or route points are at one position.")
 
@@ -59,8 +58,8 @@ def _parse_root(data: bytes) -> etree._Element:
     if len(data) > MAX_FILE_BYTES:
         raise GpxError(f"The file exceeds the limit of {MAX_FILE_BYTES:,} bytes.")
     # The tree's memory depends on its node count, which the byte limit alone bounds too loosely.
-    if data.count(b"<") > MAX_TAG_COUNT:
-        raise GpxError(f"The file exceeds the limit of {MAX_TAG_COUNT:,} XML tags.")
+    if sum(data.count(character) for character in b"<=&") > MAX_MARKUP_COUNT:
+        raise GpxError(f"The file exceeds the limit of {MAX_MARKUP_COUNT:,} tags and attributes.")
     for format_name, offset, signature in FORMAT_SIGNATURES:
         if data.startswith(signature, offset):
             raise GpxError(f"The file is {format_name}, not GPX. {EXPORT_HINT}")
@@ -100,15 +99,18 @@ def _find_segments(root: etree._Element) -> list[list[etree._Element]]:
     )
 
 
-def _check_gaps(segments: list[list[Position]]) -> None:
-    for number, (segment, next_segment) in enumerate(pairwise(segments), start=1):
-        gap_m = round(compute_cumulative_distances([segment[-1], next_segment[0]])[-1])
+def _join_segments(segments: list[list[Position]]) -> list[Position]:
+    geometry = list(chain.from_iterable(segments))
+    distances = compute_cumulative_distances(geometry).tolist()
+    for number, next_index in enumerate(accumulate(map(len, segments[:-1])), start=1):
+        gap_m = round(distances[next_index] - distances[next_index - 1])
         if gap_m > MAX_SEGMENT_GAP_M:
             raise GpxError(
                 f"There is a gap of {gap_m:,} m between segments {number} and {number + 1} of "
                 f"{len(segments)}; only gaps up to {MAX_SEGMENT_GAP_M} m are joined. "
                 "Export one continuous line per day."
             )
+    return geometry
 
 
 def _discard_placeholder_elevations(geometry: list[Position]) -> list[Position]:
