@@ -27,7 +27,7 @@ export async function startBackend(
   const env = await prepareServerEnvironment(options);
 
   const commandsByName = {
-    api: `uvicorn --factory daymark.main:create_app --host 0.0.0.0 --port ${apiPort} --no-access-log`,
+    api: `uvicorn --factory daymark.main:create_app --host 0.0.0.0 --port ${apiPort} --log-level warning`,
     worker:
       'celery --quiet --app daymark.worker worker --concurrency 3 --include runner.worker_logging ' +
       '--beat --schedule "$STORAGE_DIRECTORY/beat-schedule"',

@@ -6,7 +6,9 @@ export const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 const DATABASE_URL = process.env.DATABASE_URL || 'postgresql:///daymark';
 
 export interface BackendOptions {
-  /** Replaces the database name in DATABASE_URL. */
+  /** Default: DATABASE_URL. */
+  databaseUrl?: string;
+  /** Replaces the database name in `databaseUrl`. */
   databaseName?: string;
   storageDirectory: string;
   apiPort: number;
@@ -27,11 +29,14 @@ export function getApiUrl({ apiPort }: BackendOptions): string {
   return `http://127.0.0.1:${apiPort}`;
 }
 
-export function getDatabaseUrl({ databaseName }: BackendOptions): string {
-  if (!DATABASE_URL.startsWith('postgres') || !URL.canParse(DATABASE_URL)) {
+export function getDatabaseUrl({
+  databaseUrl = DATABASE_URL,
+  databaseName,
+}: BackendOptions): string {
+  if (!databaseUrl.startsWith('postgres') || !URL.canParse(databaseUrl)) {
     throw new Error('DATABASE_URL must have the form postgresql://USER:PASSWORD@HOST:5432/daymark');
   }
-  const url = new URL(DATABASE_URL);
+  const url = new URL(databaseUrl);
   url.pathname = `/${databaseName ?? (url.pathname.slice(1) || 'daymark')}`;
   return url.href;
 }

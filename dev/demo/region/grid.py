@@ -94,7 +94,7 @@ def smooth_line(points: FloatArray, iteration_count: int = 2) -> FloatArray:
     return points
 
 
-def trace_polygons(field: FloatArray) -> list[shapely.Polygon]:
+def trace_polygons(field: FloatArray) -> list[BaseGeometry]:
     """Return the areas in which `field` is positive."""
     generator = contourpy.contour_generator(CELL_X, CELL_Y, field, fill_type="OuterOffset")
     polygons = []

@@ -53,7 +53,7 @@ def generate_settlements(
 
 
 def _generate_streets(
-    terrain: Terrain, area: shapely.Polygon, random: np.random.Generator
+    terrain: Terrain, area: BaseGeometry, random: np.random.Generator
 ) -> list[BaseGeometry]:
     """Return the borders between irregular blocks, where the ground is level enough."""
     west, south, east, north = area.bounds

@@ -6,6 +6,7 @@ import numpy as np
 import shapely
 from scipy.sparse import csr_array
 from scipy.sparse.csgraph import dijkstra
+from shapely.geometry.base import BaseGeometry
 
 from demo.region.geography import (
     LAKE_AXIS_KM,
@@ -47,8 +48,8 @@ class Terrain:
     drainage_areas: FloatArray
     """For each cell index, the number of cells that drain through it."""
     rivers: dict[str, FloatArray]
-    lake: shapely.Polygon
-    tarn: shapely.Polygon
+    lake: BaseGeometry
+    tarn: BaseGeometry
     lake_depths: FloatArray
     """Positive in the lake; on land, roughly minus the distance to its shore in metres."""
 
@@ -104,7 +105,7 @@ def _trace_river(control_points: ControlPoints, meanders: list[FloatArray]) -> F
     return points
 
 
-def _level_ground(elevations: FloatArray, area: shapely.Polygon) -> FloatArray:
+def _level_ground(elevations: FloatArray, area: BaseGeometry) -> FloatArray:
     distances = compute_distance_field(shapely.get_coordinates(area))
     level = sample_field(elevations, area.centroid.coords)
     return np.asarray(level + (elevations - level) * np.interp(distances, (0, 300), (0, 1)))

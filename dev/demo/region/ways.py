@@ -9,6 +9,7 @@ import shapely
 from scipy.sparse import csr_array
 from scipy.sparse.csgraph import dijkstra
 from scipy.spatial import Delaunay
+from shapely.geometry.base import BaseGeometry
 
 from demo.region.grid import (
     Feature,
@@ -96,7 +97,7 @@ def _choose_highway(terrain: Terrain, start: Place, end: Place) -> str:
 
 def _find_line(
     elevations: FloatArray, ground_costs: FloatArray, ends: FloatArray, profile: RoutingProfile
-) -> shapely.LineString:
+) -> BaseGeometry:
     """Run Dijkstra's algorithm between the two points of `ends`, on a grid around them."""
     west, south = ends.min(axis=0) - SEARCH_MARGIN_M
     east, north = ends.max(axis=0) + SEARCH_MARGIN_M
