@@ -64,12 +64,14 @@ def write_geotiff(path, elevations, bounds=BOUNDS, crs="EPSG:4326"):
     return path
 
 
-def build_test_region(name="valley", *, bounds=BOUNDS, nodes=(), ways=(), elevations=None):
+def build_test_region(
+    name="valley", *, bounds=BOUNDS, nodes=(), ways=(), elevations=None, has_ring_road=True
+):
     """Import a region whose ring road covers `bounds`, without saving its row."""
+    if has_ring_road:
+        ways = [build_ring_road(bounds), *ways]
     with TemporaryDirectory() as directory:
-        osm_path = write_osm(
-            Path(directory, "region.osm.pbf"), nodes=nodes, ways=[build_ring_road(bounds), *ways]
-        )
+        osm_path = write_osm(Path(directory, "region.osm.pbf"), nodes=nodes, ways=ways)
         elevation_path = write_geotiff(
             Path(directory, "elevation.tif"),
             build_slope() if elevations is None else elevations,

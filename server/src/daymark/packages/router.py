@@ -1,4 +1,3 @@
-import pathlib
 from collections.abc import AsyncIterator
 from typing import Annotated
 from uuid import UUID
@@ -45,7 +44,7 @@ async def get_package_part(
     """Return a part: a track's JSON, a JPEG image, or an uncompressed ZIP of `{z}/{x}/{y}.jpg`."""
     part = await run_in_transaction(_load_part, user_id, trip_id, sha256)
     return StreamingResponse(
-        _read_chunks(get_part_path(part.kind, sha256)),
+        _read_chunks(part),
         media_type=PART_MEDIA_TYPE,
         headers={"Content-Length": str(part.byte_count), "Cache-Control": "no-store"},
     )
@@ -62,7 +61,7 @@ def _load_part(session: Session, user_id: UUID, trip_id: str, sha256: str) -> Pa
     return part
 
 
-async def _read_chunks(path: pathlib.Path) -> AsyncIterator[bytes]:
-    async with aiofiles.open(path, "rb") as file:
-        while chunk := await file.read(CHUNK_SIZE_BYTES):
-            yield chunk
+async def _read_chunks(part: PartReference) -> AsyncIterator[bytes]:
+    async with aiofiles.open(get_part_path(part.kind, part.sha256), "rb") as file:
+        for remaining_bytes in range(part.byte_count, 0, -CHUNK_SIZE_BYTES):
+            yield await file.read(min(remaining_bytes, CHUNK_SIZE_BYTES))

@@ -20,7 +20,6 @@ class CoverageGrid:
     """Records which cells of a Web Mercator extent contain a road, trail, ferry or stream."""
 
     def __init__(self, extent: shapely.Polygon) -> None:
-        self._extent = extent
         self._west, south, east, self._north = extent.bounds
         row_count = math.ceil((self._north - south) / CELL_SIZE_M)
         column_count = math.ceil((east - self._west) / CELL_SIZE_M)
@@ -42,5 +41,4 @@ class CoverageGrid:
         filled = shapely.union_all(
             [shapely.Polygon(polygon.exterior) for polygon in shapely.get_parts(dilated)]
         )
-        closed = filled.buffer(CELL_SIZE_M / 2 - MAX_GAP_M / 2).simplify(CELL_SIZE_M / 4)
-        return closed.intersection(self._extent)
+        return filled.buffer(CELL_SIZE_M / 2 - MAX_GAP_M / 2).simplify(CELL_SIZE_M / 4)

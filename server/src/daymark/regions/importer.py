@@ -38,10 +38,11 @@ def build_region(
     with TemporaryDirectory(dir=get_regions_directory()) as temporary_directory:
         output_directory = Path(temporary_directory, "region")
         output_directory.mkdir()
-        bounds = import_elevation(
+        footprint_degrees = import_elevation(
             elevation_paths, output_directory / ELEVATION_FILE_NAME, report_progress
         )
-        extent = shapely.box(*project_geometry(shapely.box(*bounds)).bounds)
+        footprint = project_geometry(footprint_degrees)
+        extent = shapely.box(*footprint.bounds)
 
         report_progress(f"Reading {osm_path.name}")
         coverage_grid = CoverageGrid(extent)
@@ -56,7 +57,7 @@ def build_region(
                 f"Cannot read {osm_path} as OpenStreetMap data: {error}"
             ) from error
 
-        coverage = coverage_grid.build_polygon()
+        coverage = coverage_grid.build_polygon().intersection(footprint)
         if coverage.is_empty:
             raise RegionImportError(
                 f"{osm_path} has no road or path within the bounds of the elevation files "

@@ -6,9 +6,12 @@ A metatile is a square block of tiles, identified by the lower-zoom tile that ha
 from collections.abc import Iterator, Sequence
 
 import mercantile
+import shapely
 from mercantile import Tile
 from PIL import Image
+from shapely.geometry.base import BaseGeometry
 
+from daymark.regions.classification import SEA
 from daymark.regions.feature_store import StoredFeature, read_features
 from daymark.regions.models import Region
 from daymark.regions.projection import Bounds, expand_bounds, get_resolution
@@ -25,6 +28,8 @@ class Renderer:
 
     def __init__(self, regions: Sequence[Region]) -> None:
         self._regions = regions
+        coverage = shapely.union_all([region.coverage for region in regions])
+        self._foreign_areas = [coverage.difference(region.coverage) for region in regions]
         self._landcover = Stylesheet("landcover.xml")
         self._lines = Stylesheet("lines.xml")
         self._labels = Stylesheet("labels.xml")
@@ -54,11 +59,17 @@ class Renderer:
         """Return features by descending priority, once each where regions overlap."""
         query_bounds = expand_bounds(bounds, QUERY_MARGIN_POINTS * get_resolution(zoom))
         features = {
-            feature
-            for region in self._regions
+            _clip_sea(feature, foreign_area) if feature.kind == SEA.kind else feature
+            for region, foreign_area in zip(self._regions, self._foreign_areas, strict=True)
             for feature in read_features(region.features_path, query_bounds, zoom)
         }
         return sorted(features, reverse=True)
+
+
+def _clip_sea(sea: StoredFeature, foreign_area: BaseGeometry) -> StoredFeature:
+    """A region's sea extends over any land that its extract lacks; leave that to its own region."""
+    geometry = shapely.from_wkb(sea.geometry_wkb).difference(foreign_area)
+    return sea._replace(geometry_wkb=geometry.wkb)
 
 
 def _crop_to_tile(metatile_image: Image.Image, tile: Tile) -> Image.Image:

@@ -14,7 +14,7 @@ from daymark.regions.projection import MAX_ZOOM, get_mercator_scale, get_resolut
 MIN_FIT_ZOOM = 5
 MIN_BUFFER_ZOOM = 10
 BUFFER_M = 2000
-SIMPLIFICATION_TOLERANCE_M = 5
+SIMPLIFICATION_TOLERANCE_M = 25
 
 # A 390 x 844 point screen. The route is fitted between the header and the bottom panel, which
 # puts its centre above the screen's; the margins cover that offset.

@@ -2,7 +2,7 @@
 <!--
   Contours, water, buildings and ways. Widths are in points; @line_scale is 1 at zoom 15.
   The app draws the route in saturated blue and the traveller in orange, so neither appears here.
-  Dashed lines are never clipped, which keeps their phase continuous across metatiles.
+  Dashed lines are never clipped, which keeps their phase continuous across tiles.
 -->
 <Map srs="epsg:3857" buffer-size="8">
   <Style name="contours" filter-mode="first">
@@ -45,8 +45,8 @@
 
   <Style name="borders">
     <Rule>
-      <LineSymbolizer stroke="#9b7fa6" stroke-opacity="0.25" stroke-width="2 + 3 * @line_scale" stroke-linejoin="round" />
-      <LineSymbolizer stroke="#8a6f96" stroke-width="0.6" />
+      <LineSymbolizer stroke="#9b7fa6" stroke-opacity="0.25" stroke-width="2 + 3 * @line_scale" stroke-linejoin="round" clip="true" />
+      <LineSymbolizer stroke="#8a6f96" stroke-width="0.6" clip="true" />
     </Rule>
   </Style>
 
@@ -57,7 +57,7 @@
   <Style name="trail-casings">
     <Rule>
       <Filter>@zoom >= 14</Filter>
-      <LineSymbolizer stroke="#ffffff" stroke-opacity="0.45" stroke-width="2.8 * @line_scale" stroke-linejoin="round" />
+      <LineSymbolizer stroke="#ffffff" stroke-opacity="0.45" stroke-width="2.8 * @line_scale" stroke-linejoin="round" clip="true" />
     </Rule>
   </Style>
   <Style name="trails" filter-mode="first">
