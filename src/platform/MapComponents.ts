@@ -62,4 +62,6 @@ export interface MapComponents {
   Line: ComponentType<MapLineProps>;
   Marker: ComponentType<MapMarkerProps>;
   Circle: ComponentType<MapCircleProps>;
+  /** Invisible. Mounted during a download, it lets the map engine set itself up while online. */
+  Preloader: ComponentType;
 }

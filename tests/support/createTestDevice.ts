@@ -31,6 +31,7 @@ const HEADLESS_MAP: MapComponents = {
   Line: () => null,
   Marker: () => null,
   Circle: () => null,
+  Preloader: () => null,
 };
 
 const nodeTransport: Transport = {

@@ -29,6 +29,12 @@ export function createPreviewDevice(phone: SimulatedPhone, apiUrl: string): Devi
     // In a browser, a View's ref is its DOM element.
     captureView: (view) => toPng(view.current as unknown as HTMLElement, { pixelRatio: 2 }),
     createUuid: () => crypto.randomUUID(),
-    map: { View: LeafletMapView, Line: LeafletLine, Marker: LeafletMarker, Circle: LeafletCircle },
+    map: {
+      View: LeafletMapView,
+      Line: LeafletLine,
+      Marker: LeafletMarker,
+      Circle: LeafletCircle,
+      Preloader: () => null,
+    },
   });
 }

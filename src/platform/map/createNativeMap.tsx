@@ -1,3 +1,4 @@
+import { MapPreloader } from '@/platform/map/MapPreloader';
 import { NativeMapView } from '@/platform/map/NativeMapView';
 import { NativeCircle, NativeLine, NativeMarker } from '@/platform/map/NativeOverlays';
 import type { MapComponents } from '@/platform/MapComponents';
@@ -19,5 +20,6 @@ export function createNativeMap(documentsUri: string): MapComponents {
     Line: NativeLine,
     Marker: NativeMarker,
     Circle: NativeCircle,
+    Preloader: MapPreloader,
   };
 }
