@@ -17,13 +17,13 @@ export interface FakePackage {
   contentsBySha256: Map<string, Buffer>;
 }
 
-/** The Web Mercator tiles that contain a point of the tracks. */
-function listTrackTiles(tracks: Track[], zoom: number): { x: number; y: number }[] {
+/** The Web Mercator tiles at `MAX_ZOOM` that contain a point of the tracks. */
+function listTrackTiles(tracks: Track[]): { x: number; y: number }[] {
   const tilesByKey = new Map<string, { x: number; y: number }>();
   for (const [lon, lat] of tracks.flatMap((track) => track.geometry)) {
     const mercatorY = Math.asinh(Math.tan((lat * Math.PI) / 180)) / Math.PI;
-    const x = Math.floor(((lon + 180) / 360) * 2 ** zoom);
-    const y = Math.floor(((1 - mercatorY) / 2) * 2 ** zoom);
+    const x = Math.floor(((lon + 180) / 360) * 2 ** MAX_ZOOM);
+    const y = Math.floor(((1 - mercatorY) / 2) * 2 ** MAX_ZOOM);
     tilesByKey.set(`${x}/${y}`, { x, y });
   }
   return [...tilesByKey.values()];
@@ -32,8 +32,10 @@ function listTrackTiles(tracks: Track[], zoom: number): { x: number; y: number }
 /** One ZIP per cell, of the tiles under the tracks and their neighbours. */
 function buildTileArchives(tracks: Track[]): Buffer[] {
   const entriesByCell: Record<string, Zippable> = {};
+  const trackTiles = listTrackTiles(tracks);
   for (let zoom = MIN_ZOOM; zoom <= MAX_ZOOM; zoom += 1) {
-    const tiles = listTrackTiles(tracks, zoom)
+    const tiles = trackTiles
+      .map(({ x, y }) => ({ x: x >> (MAX_ZOOM - zoom), y: y >> (MAX_ZOOM - zoom) }))
       .flatMap(({ x, y }) => NEIGHBOUR_OFFSETS.map((offset) => ({ x: x + offset, y })))
       .flatMap(({ x, y }) => NEIGHBOUR_OFFSETS.map((offset) => ({ x, y: y + offset })));
     for (const { x, y } of tiles) {

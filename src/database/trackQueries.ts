@@ -1,9 +1,19 @@
 import type * as Api from '@/api/generated';
-import type { Track, TrackSummary } from '@/domain/models';
+import type { Track, TrackGeometry, TrackSummary } from '@/domain/models';
 import { buildElevationProfile } from '@/domain/route/elevationProfile';
 import type { SqlConnection } from '@/platform/DeviceServices';
 
 const PROFILE_SAMPLE_COUNT = 48;
+const MAX_PROFILE_SOURCE_POINTS = 1000;
+
+/** Uses a subset of a dense track's points: measuring them all costs more than the rest of a sync. */
+function buildSummaryProfile(geometry: TrackGeometry): number[] {
+  const step = Math.ceil(geometry.length / MAX_PROFILE_SOURCE_POINTS);
+  const positions = geometry.filter(
+    (_, index) => index % step === 0 || index === geometry.length - 1,
+  );
+  return buildElevationProfile(positions, PROFILE_SAMPLE_COUNT).map(Math.round);
+}
 
 /** A track version is immutable, so one that is already stored is left as it is. */
 export async function saveTrack(
@@ -19,10 +29,7 @@ export async function saveTrack(
   if (existingRow) return;
 
   const { description, geometry, directions, pois, images, ...figures } = track;
-  const summary: TrackSummary = {
-    ...figures,
-    profile: buildElevationProfile(geometry, PROFILE_SAMPLE_COUNT).map(Math.round),
-  };
+  const summary: TrackSummary = { ...figures, profile: buildSummaryProfile(geometry) };
   const content = { description, geometry, directions, pois, images };
   await connection.runAsync(
     'INSERT INTO tracks (user_id, id, version, summary_json, content_json) VALUES (?, ?, ?, ?, ?)',

@@ -113,6 +113,14 @@ describe('sign-out', () => {
 
     expect(getInstalledPackage()).toBeNull();
   });
+
+  it('leaves downloads working when removing them fails', async () => {
+    jest.spyOn(app.device.files, 'deletePath').mockRejectedValueOnce(new Error('I/O error'));
+
+    await expect(signOut(true)).rejects.toThrow('I/O error');
+
+    expect(await downloadTrip(app)).toMatchObject({ state: 'complete' });
+  });
 });
 
 describe('another account on the phone', () => {

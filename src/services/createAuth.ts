@@ -26,6 +26,7 @@ export function createAuth(
   tokenStore: TokenStore,
 ): Auth {
   const { device, downloads, persistor, queryClient, store, sync, tracking } = services;
+  const { reportError } = device.crashReporting;
 
   async function signIn(typedEmail: string, password: string): Promise<void> {
     const tokenPair = await authApi.login(typedEmail.trim(), password);
@@ -44,11 +45,12 @@ export function createAuth(
     device.crashReporting.addBreadcrumb('auth.signedIn');
     await persistor.flush();
 
+    // The user is signed in now, so a failure below must not be shown as a failed sign-in.
     if (previousUserId === id) {
-      await tracking.applySettings(selectSettings(store.getState()));
-      downloads.resumeDownloads().catch(device.crashReporting.reportError);
+      await tracking.applySettings(selectSettings(store.getState())).catch(reportError);
+      downloads.resumeDownloads().catch(reportError);
     } else {
-      await downloads.restoreDownloads();
+      await downloads.restoreDownloads().catch(reportError);
     }
     void sync.syncNow();
   }
@@ -64,7 +66,13 @@ export function createAuth(
     await tracking.finishSession();
     await pushPendingChangesWithTimeout();
     await downloads.stopDownloads();
-    if (removeDownloads) await downloads.removeAllDownloads();
+    try {
+      if (removeDownloads) await downloads.removeAllDownloads();
+    } catch (error) {
+      // The user stays signed in, so downloads must work again.
+      await downloads.restoreDownloads();
+      throw error;
+    }
 
     // Both happen in one tick, so that no sync can start in between.
     void sync.cancelSync();

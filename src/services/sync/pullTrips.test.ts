@@ -47,6 +47,16 @@ describe('first sync', () => {
     expect(Math.max(...track.profile) - track.profile[0]).toBeCloseTo(track.gainM, -1);
     expect(track).not.toHaveProperty('geometry');
   });
+
+  it('gives a densely recorded track the same profile as a sparse one', async () => {
+    const sparseProfile = (await readDay(app, 'walk:day-1')).track.profile;
+    app.fakeApi.trips.publishTrip(buildTrip({ id: 'dense', dayCount: 1, pointsPerTrack: 7777 }));
+
+    await syncNow();
+
+    const { profile } = (await readDay(app, 'dense:day-1')).track;
+    expect(profile).toEqual(sparseProfile.map((elevationM) => expect.closeTo(elevationM, -1)));
+  });
 });
 
 describe('requests', () => {
