@@ -11,7 +11,8 @@ export const STATE_DIRECTORY = join(REPOSITORY_ROOT, '.daymark/browser');
 export const PREVIEW_URL = process.env.PREVIEW_URL ?? `http://localhost:${EXPORT_PORT}`;
 
 function findChromium(): string {
-  const path = (process.env.PATH ?? '')
+  const searchPath: string = process.env.PATH ?? '';
+  const path = searchPath
     .split(delimiter)
     .flatMap((directory) => CHROMIUM_NAMES.map((name) => join(directory, name)))
     .find((candidate) => existsSync(candidate));

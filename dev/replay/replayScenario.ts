@@ -1,5 +1,4 @@
 import type { Activity, Coordinates, Fix, TrackGeometry } from '@/domain/models';
-import { buildRoute } from '@/domain/route/buildRoute';
 import type { Alert } from '@/domain/tracking/alerts';
 import { applyFixes } from '@/domain/tracking/applyFixes';
 import {
@@ -8,9 +7,10 @@ import {
   pauseTracking,
   resumeTracking,
   type SessionTotals,
-  type TrackingContext,
   type TrackingState,
 } from '@/domain/tracking/trackingState';
+
+import { createContext } from './createContext';
 
 type ScenarioEvent = ({ type: 'fix' } & Fix) | { type: 'pause' | 'resume' | 'restart'; t: number };
 
@@ -23,7 +23,7 @@ export interface Scenario {
   events: ScenarioEvent[];
 }
 
-interface ReplayResult extends SessionTotals {
+export interface ReplayResult extends SessionTotals {
   alerts: Alert[];
   /** One entry per fix event. */
   progress: [t: number, progressM: number | null][];
@@ -32,14 +32,11 @@ interface ReplayResult extends SessionTotals {
 /** Feeds the events through the app's tracking rules, one fix per batch. */
 export function replayScenario(scenario: Scenario): ReplayResult {
   const { activity, accommodation, offRouteThresholdM } = scenario;
-  const context: TrackingContext = {
-    route: buildRoute(scenario.track),
+  const context = createContext(scenario.track, {
     activity,
-    durationMin: 0,
-    directions: [],
     accommodation,
-    settings: { offRouteAlert: true, nearStayAlert: true, turnAlert: false, offRouteThresholdM },
-  };
+    settings: { offRouteThresholdM },
+  });
   let state = createTrackingState(scenario.startedAt);
   const alerts: Alert[] = [];
   const progress: ReplayResult['progress'] = [];

@@ -4,7 +4,7 @@ import { replayScenario, type Scenario } from './replayScenario';
 
 const scenarioPaths = process.argv.slice(2);
 if (scenarioPaths.length === 0) {
-  console.error('Usage: npm run replay -- SCENARIO.json... (format: docs/tracking.md)');
+  console.error('Usage: npm run replay -- SCENARIO.json...');
   process.exitCode = 1;
 }
 for (const scenarioPath of scenarioPaths) {

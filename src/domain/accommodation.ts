@@ -2,6 +2,8 @@ import type { Coordinates, ItineraryItem, Poi } from '@/domain/models';
 
 export interface Accommodation {
   name: string;
+  description: string;
+  imageUrl: string | null;
   coordinates: Coordinates;
 }
 
@@ -14,9 +16,12 @@ export function findAccommodationItem(items: ItineraryItem[]): ItineraryItem | n
 export function findAccommodation(items: ItineraryItem[], pois: Poi[]): Accommodation | null {
   const item = findAccommodationItem(items);
   if (item && item.lat !== null && item.lon !== null) {
-    return { name: item.title, coordinates: { lat: item.lat, lon: item.lon } };
+    const { title, details, imageUrl, lat, lon } = item;
+    return { name: title, description: details, imageUrl, coordinates: { lat, lon } };
   }
   const candidates = pois.filter(({ kind }) => kind === 'accommodation');
   const poi = candidates.find(({ name }) => name === item?.title) ?? candidates.at(-1);
-  return poi ? { name: poi.name, coordinates: { lat: poi.lat, lon: poi.lon } } : null;
+  if (!poi) return null;
+  const { name, text, imageUrl, lat, lon } = poi;
+  return { name, description: text, imageUrl, coordinates: { lat, lon } };
 }

@@ -2,6 +2,10 @@ export function clamp(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));
 }
 
+export function sum(values: number[]): number {
+  return values.reduce((total, value) => total + value, 0);
+}
+
 /** Interpolates evenly spaced `samples`. `fraction` is 0 at the first one and 1 at the last. */
 export function interpolateSamples(samples: number[], fraction: number): number {
   const position = clamp(fraction, 0, 1) * (samples.length - 1);

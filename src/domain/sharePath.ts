@@ -2,7 +2,7 @@ import { getDistanceM } from '@/domain/geo';
 import type { TrackPoint } from '@/domain/models';
 
 /** A day starts and ends where the traveller sleeps, which a share must not reveal. */
-const PRIVACY_RADIUS_M = 300;
+export const PRIVACY_RADIUS_M = 300;
 
 /**
  * Removes both ends of a recorded path, up to the first point that is 300 m from both. The distance

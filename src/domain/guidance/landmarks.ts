@@ -12,8 +12,11 @@ const SAME_BUILDING_M = 30;
 export interface Landmark {
   id: string;
   kind: 'direction' | Poi['kind'];
+  /** True for tonight's accommodation, false for a hut or hotel on the way. */
+  isBooked: boolean;
   name: string;
   description: string;
+  imageUrl: string | null;
   coordinates: Coordinates;
   /** Where the route passes it, in route order. */
   passes: Projection[];
@@ -36,23 +39,34 @@ function locateDirection(route: Route, { id, text, atDistanceM }: Direction): La
   return {
     id: `direction:${id}`,
     kind: 'direction',
+    isBooked: false,
     name: text,
     description: '',
+    imageUrl: null,
     coordinates: getPointAtDistance(route, atDistanceM),
     passes: [{ alongM: atDistanceM, offsetM: 0 }],
   };
 }
 
-function locatePoi(route: Route, { id, kind, name, text, lat, lon }: Poi): Landmark {
+function locatePoi(route: Route, { id, kind, name, text, imageUrl, lat, lon }: Poi): Landmark {
   const coordinates = { lat, lon };
   const passes = findNearestPasses(route, coordinates);
-  return { id: `poi:${id}`, kind, name, description: text, coordinates, passes };
+  return {
+    id: `poi:${id}`,
+    kind,
+    isBooked: false,
+    name,
+    description: text,
+    imageUrl,
+    coordinates,
+    passes,
+  };
 }
 
-function locateAccommodation(route: Route, { name, coordinates }: Accommodation): Landmark {
+function locateAccommodation(route: Route, accommodation: Accommodation): Landmark {
   // A circular day also passes it at the start, where it is not the destination.
-  const passes = findNearestPasses(route, coordinates).slice(-1);
-  return { id: 'accommodation', kind: 'accommodation', name, description: '', coordinates, passes };
+  const passes = findNearestPasses(route, accommodation.coordinates).slice(-1);
+  return { ...accommodation, id: 'accommodation', kind: 'accommodation', isBooked: true, passes };
 }
 
 function isBookedAccommodation(poi: Poi, accommodation: Accommodation | null): boolean {

@@ -9,20 +9,21 @@ export interface RoutePlan {
   durationMin: number;
 }
 
-function getFractionLeft(route: Route, cumulativeValues: number[], alongM: number): number {
-  const total = cumulativeValues[cumulativeValues.length - 1];
-  if (total === 0 || alongM >= route.lengthM) return 0;
-  return 1 - interpolateSamples(cumulativeValues, alongM / route.lengthM) / total;
+function getShareLeft(route: Route, shares: number[], alongM: number): number {
+  if (alongM >= route.lengthM) return 0;
+  return shares[shares.length - 1] - interpolateSamples(shares, alongM / route.lengthM);
 }
 
-/** Returns the part of the operator's duration that lies beyond `alongM`, spread by slope. */
-export function getPlannedSecondsLeft(plan: RoutePlan, alongM: number): number {
+/** Returns the operator's time beyond `alongM`, for each of `SLOPE_CLASSES`. */
+export function getPlannedSecondsLeft(plan: RoutePlan, alongM: number): number[] {
   const { route, activity, durationMin } = plan;
-  return durationMin * 60 * getFractionLeft(route, route.terrain.effort[activity], alongM);
+  return route.terrain.timeShares[activity].map(
+    (shares) => durationMin * 60 * getShareLeft(route, shares, alongM),
+  );
 }
 
 /** Scales the climb to the operator's `gainM`, so that it starts at the published figure. */
 export function getClimbLeftM(route: Route, gainM: number, alongM: number): number | null {
-  const { climbM } = route.terrain;
-  return climbM && gainM * getFractionLeft(route, climbM, alongM);
+  const { climbShare } = route.terrain;
+  return climbShare && gainM * getShareLeft(route, climbShare, alongM);
 }

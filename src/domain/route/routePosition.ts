@@ -2,28 +2,20 @@ import { interpolateCoordinates } from '@/domain/geo';
 import type { Coordinates } from '@/domain/models';
 import { findInterval } from '@/domain/numeric';
 import type { Route } from '@/domain/route/buildRoute';
-import { simplifyLine } from '@/domain/simplifyLine';
+import { selectVertexIndices } from '@/domain/simplifyLine';
 
 /** Bounds the size of a polyline that is handed to the native map. */
 const MAX_DRAWN_POINT_COUNT = 3_000;
 
-interface Vertex extends Coordinates {
-  alongM: number;
-}
-
 /** Filled on first use, because the background location task draws nothing. */
-const drawnVerticesCache = new WeakMap<Route, Vertex[]>();
+const drawnIndicesCache = new WeakMap<Route, number[]>();
 
-function getDrawnVertices(route: Route): Vertex[] {
-  let vertices = drawnVerticesCache.get(route);
-  if (!vertices) {
-    vertices = simplifyLine(
-      route.points.map(({ lat, lon }, index) => ({ lat, lon, alongM: route.distancesM[index] })),
-      MAX_DRAWN_POINT_COUNT,
-    );
-    drawnVerticesCache.set(route, vertices);
-  }
-  return vertices;
+function getDrawnIndices(route: Route): number[] {
+  const indices =
+    drawnIndicesCache.get(route) ??
+    selectVertexIndices(route.points, route.distancesM, MAX_DRAWN_POINT_COUNT);
+  drawnIndicesCache.set(route, indices);
+  return indices;
 }
 
 /** `alongM` is clamped to the route. */
@@ -35,8 +27,8 @@ export function getPointAtDistance(route: Route, alongM: number): Coordinates {
 /** Returns the line from `fromM` to `toM`, in either direction, simplified for drawing. */
 export function sliceRoute(route: Route, fromM: number, toM: number): Coordinates[] {
   if (fromM > toM) return sliceRoute(route, toM, fromM).reverse();
-  const innerPoints = getDrawnVertices(route)
-    .filter(({ alongM }) => alongM > fromM && alongM < toM)
-    .map(({ lat, lon }) => ({ lat, lon }));
+  const innerPoints = getDrawnIndices(route)
+    .filter((index) => route.distancesM[index] > fromM && route.distancesM[index] < toM)
+    .map((index) => route.points[index]);
   return [getPointAtDistance(route, fromM), ...innerPoints, getPointAtDistance(route, toM)];
 }

@@ -3,7 +3,7 @@ import type { AlertSettings, Coordinates, Fix } from '@/domain/models';
 import type { Route } from '@/domain/route/buildRoute';
 import type { RuleResult } from '@/domain/tracking/alerts';
 
-const ALERT_RADIUS_M = 300;
+export const NEAR_STAY_RADIUS_M = 300;
 /** A first fix this close to the start or the accommodation is a departure, not an arrival. */
 const DEPARTURE_RADIUS_M = 100;
 /** Wider than the alert's radius, so that a bend or GPS drift on the way out does not alert. */
@@ -19,7 +19,7 @@ interface NearStayContext {
 
 function isDeparture(firstFix: Fix, start: Coordinates, accommodation: Coordinates): boolean {
   return (
-    getDistanceM(start, accommodation) <= ALERT_RADIUS_M &&
+    getDistanceM(start, accommodation) <= NEAR_STAY_RADIUS_M &&
     [start, accommodation].some((point) => getDistanceM(firstFix, point) <= DEPARTURE_RADIUS_M)
   );
 }
@@ -37,6 +37,7 @@ export function updateNearStay(
       ? isDeparture(fix, route.start, accommodation)
       : state === 'departing' && distanceM < ARMING_RADIUS_M;
   if (isDeparting) return { state: 'departing', alerts: [] };
-  if (distanceM > ALERT_RADIUS_M || !settings.nearStayAlert) return { state: 'armed', alerts: [] };
+  if (distanceM > NEAR_STAY_RADIUS_M || !settings.nearStayAlert)
+    return { state: 'armed', alerts: [] };
   return { state: 'notified', alerts: [{ kind: 'nearStay', t: fix.t, distanceM }] };
 }

@@ -10,7 +10,13 @@ import {
   INITIAL_POSITION_FILTER,
   type PositionFilterState,
 } from '@/domain/tracking/positionFilter';
-import { addDistance, addGain, INITIAL_TOTALS, type Totals } from '@/domain/tracking/totals';
+import {
+  addDistance,
+  addGain,
+  getUncountedClimbM,
+  INITIAL_TOTALS,
+  type Totals,
+} from '@/domain/tracking/totals';
 
 /** The session's totals, and the noise filters in front of them. */
 export interface Odometer {
@@ -40,11 +46,17 @@ export function updateOdometer(odometer: Odometer, fix: Fix): Odometer {
   const { state: position, sample } = filterPosition(odometer.position, fix);
   if (!sample) return { ...odometer, position, altitude };
 
-  const { state: motion, movement } = detectMotion(odometer.motion, sample, fix.accuracyM);
-  if (!movement) return { ...odometer, position, altitude, motion };
+  const { elevationM } = altitude;
+  const climbM = elevationM === null ? 0 : getUncountedClimbM(odometer.totals, elevationM);
+  const {
+    state: motion,
+    path,
+    movingSec,
+  } = detectMotion(odometer.motion, sample, fix.accuracyM, climbM);
+  if (path.length === 0) return { ...odometer, position, altitude, motion };
 
-  let totals = { ...odometer.totals, movingSec: odometer.totals.movingSec + movement.durationSec };
-  totals = movement.path.reduce(addDistance, totals);
-  if (altitude.elevationM !== null) totals = addGain(totals, altitude.elevationM);
+  let totals = { ...odometer.totals, movingSec: odometer.totals.movingSec + movingSec };
+  totals = path.reduce(addDistance, totals);
+  if (elevationM !== null) totals = addGain(totals, elevationM);
   return { position, altitude, motion, totals };
 }

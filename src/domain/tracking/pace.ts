@@ -1,20 +1,30 @@
+import { sum } from '@/domain/numeric';
 import { getPlannedSecondsLeft, type RoutePlan } from '@/domain/route/remainingEffort';
+import { SLOPE_CLASSES } from '@/domain/route/terrain';
 
 /** Long enough for position noise and the delay of the totals to average out. */
 const MIN_INTERVAL_SEC = 60;
-/** The operator's pace counts as this much evidence, so the first minutes cause no swings. */
+/** The weight of the assumed pace against the measured one, so the first minutes cause no swings. */
 const PRIOR_SEC = 600;
 /** An interval this many times faster or slower than planned is a lift or a stroll round a sight. */
 const MAX_PACE_RATIO = 5;
 
-/** The traveller's moving time against the operator's time for the same parts of the route. */
-export interface Pace {
+/** The traveller's moving time, and the operator's time for the same parts of the route. */
+interface Timing {
   actualSec: number;
   plannedSec: number;
+}
+
+export interface Pace {
+  /** One for each of `SLOPE_CLASSES`, because a quick walker can be a slow climber. */
+  timings: Timing[];
   intervalStart: { progressM: number; movingSec: number } | null;
 }
 
-export const INITIAL_PACE: Pace = { actualSec: 0, plannedSec: 0, intervalStart: null };
+export const INITIAL_PACE: Pace = {
+  timings: SLOPE_CLASSES.map(() => ({ actualSec: 0, plannedSec: 0 })),
+  intervalStart: null,
+};
 
 export function updatePace(
   pace: Pace,
@@ -28,21 +38,36 @@ export function updatePace(
   const actualSec = movingSec - pace.intervalStart.movingSec;
   if (actualSec < MIN_INTERVAL_SEC) return pace;
 
-  const plannedSec =
-    getPlannedSecondsLeft(plan, pace.intervalStart.progressM) -
-    getPlannedSecondsLeft(plan, progressM);
-  if (plannedSec > actualSec * MAX_PACE_RATIO || plannedSec < actualSec / MAX_PACE_RATIO) {
+  const secondsLeft = getPlannedSecondsLeft(plan, progressM);
+  const plannedSeconds = getPlannedSecondsLeft(plan, pace.intervalStart.progressM).map(
+    (secondsLeftAtStart, index) => secondsLeftAtStart - secondsLeft[index],
+  );
+  const paceRatio = actualSec / sum(plannedSeconds);
+  if (paceRatio > MAX_PACE_RATIO || paceRatio < 1 / MAX_PACE_RATIO)
     return { ...pace, intervalStart };
-  }
-  return {
-    actualSec: pace.actualSec + actualSec,
-    plannedSec: pace.plannedSec + plannedSec,
-    intervalStart,
-  };
+
+  const timings = pace.timings.map((timing, index) => ({
+    actualSec: timing.actualSec + paceRatio * plannedSeconds[index],
+    plannedSec: timing.plannedSec + plannedSeconds[index],
+  }));
+  return { timings, intervalStart };
 }
 
-/** Returns the moving time from `progressM` to the end. Future rests are not included. */
-export function estimateSecondsLeft(pace: Pace, progressM: number, plan: RoutePlan): number {
-  const paceRatio = (pace.actualSec + PRIOR_SEC) / (pace.plannedSec + PRIOR_SEC);
-  return paceRatio * getPlannedSecondsLeft(plan, progressM);
+function getPaceRatio(timings: Timing[], priorRatio: number): number {
+  const actualSec = sum(timings.map((timing) => timing.actualSec));
+  const plannedSec = sum(timings.map((timing) => timing.plannedSec));
+  return (actualSec + priorRatio * PRIOR_SEC) / (plannedSec + PRIOR_SEC);
+}
+
+/**
+ * Returns the moving time from `progressM` to the end, without future rests. The overall pace
+ * starts from the operator's, and the pace on each slope class starts from the overall one.
+ */
+export function estimateSecondsLeft({ timings }: Pace, progressM: number, plan: RoutePlan): number {
+  const overallRatio = getPaceRatio(timings, 1);
+  return sum(
+    getPlannedSecondsLeft(plan, progressM).map(
+      (plannedSec, index) => plannedSec * getPaceRatio([timings[index]], overallRatio),
+    ),
+  );
 }

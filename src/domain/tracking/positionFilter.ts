@@ -9,6 +9,9 @@ import { getElapsedSec, type Sample } from '@/domain/tracking/sample';
 const WINDOW_ACCURACY_RATIO = 1.5;
 /** A wider window would cut the corners of a zigzag path. */
 const MAX_WINDOW_M = 12;
+/** At walking speed a step is long against the drift during it, and a narrower window suffices. */
+const WALKING_SPEED_MPS = 0.7;
+const WALKING_WINDOW_RATIO = 0.7;
 /** Closes the window of a traveller who stands still. */
 const MAX_WINDOW_SEC = 30;
 
@@ -50,6 +53,10 @@ export function filterPosition(state: PositionFilterState, fix: Fix): PositionFi
   const previousMean = state.mean ?? fix;
   const { lat, lon } = interpolateCoordinates(previousMean, fix, 1 / fixCount);
   const mean = { t: previousMean.t + (fix.t - previousMean.t) / fixCount, lat, lon };
-  const isFull = distanceM >= windowM || getElapsedSec(lastOutput, fix) >= MAX_WINDOW_SEC;
+  const elapsedSec = getElapsedSec(lastOutput, fix);
+  const isWalkingSpeed = distanceM / elapsedSec >= WALKING_SPEED_MPS;
+  const isFull =
+    distanceM >= (isWalkingSpeed ? WALKING_WINDOW_RATIO * windowM : windowM) ||
+    elapsedSec >= MAX_WINDOW_SEC;
   return isFull ? closeWindow(mean) : { state: { lastOutput, mean, fixCount }, sample: null };
 }

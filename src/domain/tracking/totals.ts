@@ -33,11 +33,18 @@ export function addDistance(totals: Totals, point: Coordinates): Totals {
   return { ...totals, distanceM: totals.distanceM + segmentM, lastCountedPoint: point };
 }
 
+/** The result is negative for a descent. */
+export function getUncountedClimbM(totals: Totals, elevationM: number): number {
+  return elevationM - (totals.lastCountedElevationM ?? elevationM);
+}
+
 export function addGain(totals: Totals, elevationM: number): Totals {
-  if (totals.lastCountedElevationM === null)
-    return { ...totals, lastCountedElevationM: elevationM };
-  const changeM = elevationM - totals.lastCountedElevationM;
-  if (Math.abs(changeM) < MIN_ELEVATION_CHANGE_M) return totals;
-  const gainM = totals.gainM + Math.max(0, changeM);
-  return { ...totals, gainM, lastCountedElevationM: elevationM };
+  const climbM = getUncountedClimbM(totals, elevationM);
+  const isFirst = totals.lastCountedElevationM === null;
+  if (!isFirst && Math.abs(climbM) < MIN_ELEVATION_CHANGE_M) return totals;
+  return {
+    ...totals,
+    gainM: totals.gainM + Math.max(0, climbM),
+    lastCountedElevationM: elevationM,
+  };
 }
