@@ -51,7 +51,12 @@ def run_api(log_path: Path, worker_count: int = 1, port: int | None = None) -> I
     """Run uvicorn with this process's environment, and yield its base URL."""
     port = port or find_free_port()
     command = [sys.executable, "-m", "uvicorn", "--factory", "daymark.main:create_app"]
-    options = [f"--port={port}", f"--workers={worker_count}", "--timeout-worker-healthcheck=60"]
+    options = [
+        f"--port={port}",
+        f"--workers={worker_count}",
+        "--timeout-keep-alive=75",
+        "--timeout-worker-healthcheck=60",
+    ]
     with run_process([*command, *options], log_path, "startup complete", worker_count):
         wait_until(lambda: _is_port_open(port))
         yield f"http://127.0.0.1:{port}"

@@ -1,7 +1,7 @@
 import pytest
 from PIL import Image
 
-from daymark.packages.tasks import build_package
+from daymark.packages import tasks
 from daymark.tiles.renderer import Renderer
 from tests.map_data import create_region
 
@@ -28,5 +28,5 @@ def region(session):
 def queued_trip_ids(monkeypatch):
     """Hold build tasks back instead of running them inline. Lists their trip ids."""
     trip_ids = []
-    monkeypatch.setattr(build_package, "apply_async", lambda args, **_: trip_ids.extend(args))
+    monkeypatch.setattr(tasks.build_package, "apply_async", lambda args, **_: trip_ids.extend(args))
     return trip_ids

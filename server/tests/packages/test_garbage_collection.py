@@ -3,9 +3,8 @@ from datetime import timedelta
 import pytest
 from sqlalchemy import delete
 
-from daymark.packages import garbage_collection
+from daymark.packages import garbage_collection, tasks
 from daymark.packages.parts import get_part_path
-from daymark.packages.tasks import collect_garbage
 from daymark.tiles.storage import get_version_directory
 from daymark.trips.models import Trip
 from tests.factories import create_track
@@ -42,7 +41,7 @@ def delete_trips(session):
 def test_referenced_files_are_kept(settings, elapsed_grace_period):
     paths = set(settings.storage_directory.rglob("*"))
 
-    collect_garbage()
+    tasks.collect_garbage()
 
     assert set(settings.storage_directory.rglob("*")) == paths
 
@@ -50,7 +49,7 @@ def test_referenced_files_are_kept(settings, elapsed_grace_period):
 def test_superseded_part_is_kept_during_the_grace_period(session, manifest):
     path = supersede_track_part(session, manifest)
 
-    collect_garbage()
+    tasks.collect_garbage()
 
     assert path.exists()
 
@@ -58,7 +57,7 @@ def test_superseded_part_is_kept_during_the_grace_period(session, manifest):
 def test_superseded_part_is_deleted_after_the_grace_period(session, manifest, elapsed_grace_period):
     path = supersede_track_part(session, manifest)
 
-    collect_garbage()
+    tasks.collect_garbage()
 
     assert not path.exists()
 
@@ -67,7 +66,7 @@ def test_recently_stored_parts_are_kept_without_a_reference(session):
     part_files = list_part_files()
     delete_trips(session)
 
-    collect_garbage()
+    tasks.collect_garbage()
 
     assert list_part_files() == part_files
 
@@ -75,7 +74,7 @@ def test_recently_stored_parts_are_kept_without_a_reference(session):
 def test_parts_and_tiles_of_a_deleted_trip_are_deleted(session, manifest, elapsed_grace_period):
     delete_trips(session)
 
-    collect_garbage()
+    tasks.collect_garbage()
 
     assert list_part_files() == []
     assert not get_version_directory(manifest.tile_version).exists()
@@ -87,7 +86,7 @@ def test_parts_shared_with_another_trip_are_kept(session, user, elapsed_grace_pe
     session.execute(delete(Trip).where(Trip.id == "trip-1"))
     session.commit()
 
-    collect_garbage()
+    tasks.collect_garbage()
 
     assert list_part_files() == part_files
 
@@ -95,6 +94,6 @@ def test_parts_shared_with_another_trip_are_kept(session, user, elapsed_grace_pe
 def test_files_of_a_replaced_region_are_deleted(session, region, elapsed_grace_period):
     create_region(session, bounds=DISTANT_BOUNDS)
 
-    collect_garbage()
+    tasks.collect_garbage()
 
     assert not region.directory.exists()

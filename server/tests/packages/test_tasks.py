@@ -10,7 +10,6 @@ from daymark.packages.build_state import MAX_ATTEMPT_COUNT, STALL_TIMEOUT, claim
 from daymark.packages.builder import build_package_files
 from daymark.packages.models import Package
 from daymark.packages.service import request_package_build
-from daymark.packages.tasks import build_package, requeue_stalled_builds
 from daymark.trips.models import Trip
 from tests.factories import create_track
 from tests.packages.support import create_walk, get_manifest, get_package, request_build
@@ -45,7 +44,7 @@ def run_build_interrupted_by(action):
         return result
 
     with patch.object(tasks, "build_package_files", build_then_interrupt):
-        build_package("trip-1")
+        tasks.build_package("trip-1")
 
 
 def test_task_is_sent_only_after_commit(session, queued_trip_ids):
@@ -57,11 +56,11 @@ def test_task_is_sent_only_after_commit(session, queued_trip_ids):
 
 
 def test_build_requested_during_a_broker_outage_runs_afterwards(session):
-    with patch.object(build_package, "apply_async", side_effect=OperationalError):
+    with patch.object(tasks.build_package, "apply_async", side_effect=OperationalError):
         assert request_build().state == "building"
     expire_stall_timeout(session)
 
-    requeue_stalled_builds()
+    tasks.requeue_stalled_builds()
 
     assert get_manifest().state == "ready"
 
@@ -69,7 +68,7 @@ def test_build_requested_during_a_broker_outage_runs_afterwards(session):
 def test_duplicate_task_does_not_repeat_a_finished_build():
     request_build()
 
-    build_package("trip-1")
+    tasks.build_package("trip-1")
 
     assert get_package().attempt_count == 1
 
@@ -78,7 +77,7 @@ def test_duplicate_task_does_not_join_a_running_build(session, queued_trip_ids, 
     request_build()
     start_build_without_finishing(session)
 
-    build_package("trip-1")
+    tasks.build_package("trip-1")
 
     assert rendered_tiles == []
 
@@ -89,7 +88,7 @@ def test_build_with_a_recent_heartbeat_is_not_requeued(session, queued_trip_ids)
     start_build_without_finishing(session)
     queued_trip_ids.clear()
 
-    requeue_stalled_builds()
+    tasks.requeue_stalled_builds()
 
     assert queued_trip_ids == []
 
@@ -100,8 +99,8 @@ def test_build_of_a_killed_worker_is_requeued_and_completes(session, queued_trip
     queued_trip_ids.clear()
     expire_stall_timeout(session)
 
-    requeue_stalled_builds()
-    build_package(*queued_trip_ids)
+    tasks.requeue_stalled_builds()
+    tasks.build_package(*queued_trip_ids)
 
     assert get_manifest().state == "ready"
 
@@ -111,7 +110,7 @@ def test_build_is_retried_after_a_full_disk(session):
         assert request_build().state == "building"
     expire_stall_timeout(session)
 
-    requeue_stalled_builds()
+    tasks.requeue_stalled_builds()
 
     assert get_manifest().state == "ready"
 
@@ -122,7 +121,7 @@ def test_build_that_always_kills_its_worker_fails(session, queued_trip_ids):
     for _ in range(MAX_ATTEMPT_COUNT):
         start_build_without_finishing(session)
         expire_stall_timeout(session)
-        requeue_stalled_builds()
+        tasks.requeue_stalled_builds()
 
     assert get_manifest().state == "failed"
 
@@ -145,7 +144,7 @@ def test_republish_during_a_build_discards_the_outdated_result(session, queued_t
     run_build_interrupted_by(republish_track)
     assert get_manifest().state == "building"
 
-    build_package("trip-1")
+    tasks.build_package("trip-1")
     assert get_manifest().day_tracks[0].track_version == 2
 
 
