@@ -4,7 +4,9 @@ import { expect } from '@playwright/test';
 
 import { scene as test } from './driver/scene';
 
-const { API_URL, API_KEY, TRIP_TITLE } = process.env;
+const API_URL = process.env.API_URL;
+const API_KEY = process.env.API_KEY;
+const TRIP_TITLE = process.env.TRIP_TITLE;
 
 function countPaintedTiles(canvases) {
   const isPainted = (canvas) => canvas.getContext('2d').getImageData(0, 0, 1, 1).data[3] > 0;

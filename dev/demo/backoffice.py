@@ -2,12 +2,13 @@
 
 import os
 import subprocess
+import sys
 import time
 from collections.abc import Iterable
 from pathlib import Path
 from typing import Any
 
-import httpx
+import httpx2
 
 Document = dict[str, Any]
 
@@ -19,7 +20,7 @@ class BackofficeClient:
     """Exits with the server's message when a request fails."""
 
     def __init__(self) -> None:
-        self._client = httpx.Client(
+        self._client = httpx2.Client(
             base_url=f"{os.environ['DAYMARK_API_URL']}/backoffice",
             headers={"X-API-Key": os.environ["DAYMARK_API_KEY"]},
             timeout=REQUEST_TIMEOUT_SECONDS,
@@ -57,13 +58,20 @@ class BackofficeClient:
 
 
 def import_region(name: str, osm_path: Path, elevation_paths: Iterable[Path]) -> None:
-    command = ["daymark", "import-region", f"--name={name}", f"--osm={osm_path}"]
+    command = [
+        sys.executable,
+        "-m",
+        "daymark",
+        "import-region",
+        f"--name={name}",
+        f"--osm={osm_path}",
+    ]
     command += [f"--elevation={path}" for path in elevation_paths]
     if exit_code := subprocess.call(command):
         raise SystemExit(exit_code)
 
 
-def _read_response(response: httpx.Response, subject: str) -> Document:
+def _read_response(response: httpx2.Response, subject: str) -> Document:
     if response.status_code == 422:
         messages = [
             f"{'.'.join(map(str, error['loc'][1:]))}: {error['msg']}"

@@ -77,9 +77,11 @@ export async function startDeployment(broker: Broker): Promise<Deployment> {
   const servers = {
     postgres,
     redis: startServer(`redis-server --bind ${HOST} --port ${redisPort} --appendonly yes`),
-    api: startServer(`uvicorn --factory daymark.main:create_app --port ${apiPort} --workers 2`),
+    api: startServer(
+      `python -m uvicorn --factory daymark.main:create_app --port ${apiPort} --workers 2`,
+    ),
     worker: startServer(
-      'celery --app daymark.worker worker --beat --concurrency 2 --loglevel INFO',
+      'python -m celery --app daymark.worker worker --beat --concurrency 2 --loglevel INFO',
     ),
     smtp: startServer(`python -m aiosmtpd --nosetuid --listen ${HOST}:${smtpPort}`),
   };

@@ -27,9 +27,9 @@ export async function startBackend(
   const env = await prepareServerEnvironment(options);
 
   const commandsByName = {
-    api: `uvicorn --factory daymark.main:create_app --host 0.0.0.0 --port ${apiPort} --log-level warning`,
+    api: `python -m uvicorn --factory daymark.main:create_app --host 0.0.0.0 --port ${apiPort} --log-level warning`,
     worker:
-      'celery --quiet --app daymark.worker worker --concurrency 3 --include runner.worker_logging ' +
+      'python -m celery --quiet --app daymark.worker worker --concurrency 3 --include runner.worker_logging ' +
       '--beat --schedule "$STORAGE_DIRECTORY/beat-schedule"',
     mail: `python -m aiosmtpd --nosetuid --listen 127.0.0.1:${smtpPort}`,
   };

@@ -42,9 +42,12 @@ export async function prepareServerEnvironment(
   if ((await runCommand(['python', '-m', 'runner.create_database'], env)) === 'created') {
     await rm(apiKeyPath, { force: true });
   }
-  await runCommand(['alembic', '--config', 'server/alembic.ini', 'upgrade', 'head'], env);
+  await runCommand(
+    ['python', '-m', 'alembic', '--config', 'server/alembic.ini', 'upgrade', 'head'],
+    env,
+  );
   const apiKey = await readOrCreateSecret(apiKeyPath, () =>
-    runCommand(['daymark', 'create-api-key', `development-${Date.now()}`], env),
+    runCommand(['python', '-m', 'daymark', 'create-api-key', `development-${Date.now()}`], env),
   );
   return { ...env, DAYMARK_API_KEY: apiKey };
 }
@@ -52,6 +55,7 @@ export async function prepareServerEnvironment(
 async function findPythonBinDirectory(): Promise<string> {
   try {
     const environmentPath = await runCommand(['poetry', '-C', 'server', 'env', 'info', '--path']);
+    // The path is relative when the environment is inside the project.
     return path.resolve(PROJECT_DIRECTORY, 'server', environmentPath, 'bin');
   } catch (cause) {
     throw new Error("The server's environment is missing: run `poetry -C server install`.", {

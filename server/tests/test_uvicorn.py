@@ -7,7 +7,7 @@ import sys
 from contextlib import ExitStack
 from pathlib import Path
 
-import httpx
+import httpx2
 import pytest
 from websockets.sync.client import connect
 
@@ -30,7 +30,7 @@ def log_path(tmp_path_factory):
 def api(engine, log_path):
     with (
         run_api(log_path, worker_count=2) as base_url,
-        httpx.Client(base_url=base_url, trust_env=False, timeout=30) as api,
+        httpx2.Client(base_url=base_url, trust_env=False, timeout=30) as api,
     ):
         yield api
 
@@ -84,7 +84,9 @@ def test_schemathesis_finds_no_server_error_or_schema_violation(
         "USER_ID": str(user.id),
     }
     command = [
-        Path(sys.executable).with_name("schemathesis"),
+        sys.executable,
+        "-m",
+        "schemathesis.cli",
         f"--config-file={SCHEMATHESIS_CONFIG_PATH}",
         "run",
         f"--max-examples={os.environ.get('FUZZ_EXAMPLE_COUNT', '5')}",

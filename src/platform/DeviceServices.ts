@@ -56,7 +56,7 @@ export interface LifecycleService {
   watchForeground(onChange: (isForeground: boolean) => void): Unsubscribe;
 }
 
-export interface FileDownloadOptions {
+interface FileDownloadOptions {
   headers: Record<string, string>;
   signal: AbortSignal;
   onProgress(receivedBytes: number): void;

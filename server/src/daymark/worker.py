@@ -31,8 +31,8 @@ celery_app.conf.update(
     task_acks_late=True,
     task_reject_on_worker_lost=True,
     task_ignore_result=True,
-    # On Redis, 0 is the highest priority and 9 the lowest.
-    task_default_priority=6,
+    # On Redis the default of 0 is the highest priority, so mail precedes a backlog of builds.
+    task_routes={"daymark.packages.tasks.*": {"priority": 6}},
     broker_connection_retry_on_startup=True,
     broker_connection_max_retries=None,
     beat_schedule={

@@ -10,7 +10,7 @@ const MAX_FONT_SCALE = 1.3;
 
 interface ScreenHeaderProps {
   title: string;
-  titleVariant?: 'title' | 'sectionTitle';
+  titleVariant?: 'title' | 'sectionTitle' | 'listTitle';
   /** A caption above the title. */
   overline?: string;
   /** A caption below the title. */

@@ -1,4 +1,4 @@
-import type { AlertSettings, Coordinates, DaySession, Direction, Fix } from '@/domain/models';
+import type { AlertSettings, Coordinates, DaySession, Direction } from '@/domain/models';
 import type { RoutePlan } from '@/domain/route/remainingEffort';
 import type { FixHistory } from '@/domain/tracking/fixFilter';
 import type { NearStayState } from '@/domain/tracking/nearStay';

@@ -24,8 +24,6 @@ Your password stays the same.
 
 
 @celery_app.task(
-    # A traveller is waiting for this, so it precedes any backlog of package builds.
-    priority=0,
     autoretry_for=(SMTPException, OSError, OperationalError),
     retry_backoff=2,
     retry_backoff_max=60,

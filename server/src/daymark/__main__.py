@@ -1,0 +1,3 @@
+from daymark.cli import app
+
+app(prog_name="daymark")
