@@ -23,7 +23,7 @@ function findChromium(): string {
 }
 
 const exportedPreview = {
-  command: `npx expo export dev/preview --platform web && npx expo serve dev/preview --port ${EXPORT_PORT}`,
+  command: `npx expo export dev/preview --platform web && npx expo serve dev/preview/dist --port ${EXPORT_PORT}`,
   cwd: REPOSITORY_ROOT,
   env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   url: PREVIEW_URL,

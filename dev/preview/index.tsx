@@ -1,3 +1,5 @@
+import './phone/nativeControls.css';
+
 import { registerRootComponent } from 'expo';
 
 import { App } from '@/App';

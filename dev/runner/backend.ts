@@ -34,7 +34,11 @@ export async function startBackend(
     mail: `python -m aiosmtpd --nosetuid --listen 127.0.0.1:${smtpPort}`,
   };
   const services = startProcesses(
-    Object.entries(commandsByName).map(([name, command]) => ({ name, command, env })),
+    Object.entries(commandsByName).map(([name, command]) => ({
+      name,
+      command: `exec ${command}`,
+      env,
+    })),
     output,
   );
 

@@ -5,6 +5,12 @@ import concurrently, { type ConcurrentlyCommandInput } from 'concurrently';
 
 import { PROJECT_DIRECTORY } from './settings';
 
+/**
+ * concurrently signals a whole process tree, and Celery never exits when its pool receives SIGTERM
+ * together with its main process. An interrupted build resumes at the next start.
+ */
+const STOP_SIGNAL = 'SIGKILL';
+
 export interface ProcessGroup {
   /** Resolves when every process has ended, with whether they all succeeded. */
   exited: Promise<boolean>;
@@ -19,6 +25,7 @@ export function startProcesses(
   const group = concurrently(commands, {
     cwd: PROJECT_DIRECTORY,
     killOthersOn: ['success', 'failure'],
+    killSignal: STOP_SIGNAL,
     outputStream: output,
     prefixColors: ['auto'],
   });
@@ -29,7 +36,7 @@ export function startProcesses(
   return {
     exited,
     async stop() {
-      group.commands.forEach((command) => command.kill('SIGTERM'));
+      group.commands.forEach((command) => command.kill(STOP_SIGNAL));
       await exited;
     },
   };

@@ -21,7 +21,7 @@ export const colors = {
   trackSurface: '#eff4fe',
   userMarker: '#f97316',
   userMarkerSurface: '#fff1e6',
-  userMarkerHalo: 'rgba(249, 115, 22, 0.2)',
+  userMarkerHalo: 'rgba(249, 115, 22, 0.28)',
   userMarkerStale: '#9ca3af',
   userMarkerStaleHalo: 'rgba(91, 99, 112, 0.18)',
   success: '#15803d',

@@ -29,6 +29,8 @@ export async function startAppServices(services: AppServices): Promise<() => Pro
     startLiveUpdates(services, sync.syncNow),
     device.network.watchConnection((isConnected) => {
       if (isConnected) resumeTransfers();
+      // Its failure tells the screens that the server is out of reach.
+      else void sync.syncNow();
     }),
     device.lifecycle.watchForeground((isForeground) => {
       if (isForeground) {

@@ -37,9 +37,9 @@ test.each([
 });
 
 test.each([
-  [0, '0.0 MB'],
-  [900, '0.1 MB'],
-  [13_040_000, '13.0 MB'],
+  [0, '0.0\u00A0MB'],
+  [900, '0.1\u00A0MB'],
+  [13_040_000, '13.0\u00A0MB'],
 ])('formatMegabytes(%d) is "%s"', (bytes, expected) => {
   expect(formatMegabytes(bytes)).toBe(expected);
 });

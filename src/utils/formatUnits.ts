@@ -53,10 +53,10 @@ export function formatElevation(metres: number, units: Units): string {
   return joinMeasurement(getElevationParts(metres, units));
 }
 
-/** "13.0 MB". A positive size is at least "0.1 MB". */
+/** "13.0 MB", with a no-break space. A positive size is at least "0.1 MB". */
 export function formatMegabytes(bytes: number): string {
   const megabytes = bytes > 0 ? Math.max(bytes / BYTES_PER_MEGABYTE, 0.1) : 0;
-  return `${decimalFormat.format(megabytes)} MB`;
+  return `${decimalFormat.format(megabytes)}\u00A0MB`;
 }
 
 /** "1 trip" or "2 trips", for a noun with a regular plural. */

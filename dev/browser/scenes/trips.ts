@@ -37,7 +37,8 @@ scene('trip list before departure', async ({ app, api, captureScreen }) => {
 
 scene('trip list on first load', async ({ app, api, page, captureScreen }) => {
   api.injectFault(TRIP_LIST, 'stall');
-  await app.signIn();
+  await app.submitSignIn();
+  await app.waitForText('Looking for your bookings');
   await captureScreen('trips-loading');
 
   api.injectFault(TRIP_LIST, 500);
@@ -69,6 +70,8 @@ scene('trip overview', async ({ app, captureScreen }) => {
 scene('active route', async ({ app, page, captureScreen }) => {
   await app.signIn();
   await app.openTrip();
+  await app.scrollToText('Day by day');
+  await captureScreen('trip-current');
   await app.openDay(2);
   await app.openTab('Map');
   await app.startRoute();

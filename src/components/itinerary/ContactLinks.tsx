@@ -49,7 +49,7 @@ function ContactLink({ kind, value, onOpen }: ContactLinkProps): ReactNode {
       className="min-h-11 flex-row items-center gap-2.5 py-1 active:opacity-60"
     >
       <Icon name={icon} size={17} color="primary" />
-      <AppText color="primary" className="flex-1">
+      <AppText color="primary" className="min-w-0 flex-1">
         {value}
       </AppText>
     </Pressable>

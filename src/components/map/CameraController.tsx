@@ -2,7 +2,6 @@ import { type RefObject, useEffect, useEffectEvent, useRef } from 'react';
 
 import { getBounds, moveCoordinates } from '@/domain/geo';
 import type { Bounds, Coordinates } from '@/domain/models';
-import type { DirectionsLeg } from '@/domain/route/directionsLeg';
 import { useLiveMap } from '@/hooks/useLiveMap';
 import type { EdgePadding, MapCamera } from '@/platform/MapComponents';
 
@@ -11,7 +10,7 @@ const DETAIL_ZOOM = 15.5;
 const ZOOM_ANIMATION_MS = 1_000;
 /** From this distance on, the route may be off the screen at `DETAIL_ZOOM`. */
 const FAR_FROM_ROUTE_M = 150;
-/** A short leg is shown with this much of the destination's surroundings. */
+/** A short path is shown with this much of the destination's surroundings. */
 const DESTINATION_RADIUS_M = 250;
 
 export type CameraTarget =
@@ -24,10 +23,10 @@ interface CameraControllerProps {
   padding: EdgePadding;
 }
 
-function getLegBounds({ trackPath, straightPath: [, destination] }: DirectionsLeg): Bounds {
+function getPathBounds(path: Coordinates[], destination: Coordinates): Bounds {
   const northEast = moveCoordinates(destination, 45, DESTINATION_RADIUS_M);
   const southWest = moveCoordinates(destination, 225, DESTINATION_RADIUS_M);
-  return getBounds([...trackPath, northEast, southWest]);
+  return getBounds([...path, northEast, southWest]);
 }
 
 /** Keeps `target` in view between the panels. Mount it once the map is ready. */
@@ -51,9 +50,9 @@ export function CameraController({
     if (target.kind === 'point') {
       camera.centerOn(target.coordinates, DETAIL_ZOOM);
     } else if (target.kind === 'leg' && leg) {
-      camera.fitBounds(getLegBounds(leg), true);
+      camera.fitBounds(getPathBounds(leg.trackPath, leg.straightPath[1]), true);
     } else if (followedFix && isFarFromRoute) {
-      camera.fitBounds(getBounds([wayBack.from, wayBack.to]), true);
+      camera.fitBounds(getPathBounds([wayBack.from], wayBack.to), true);
     } else if (followedFix) {
       const isZooming = Date.now() - zoomStartedAt.current < ZOOM_ANIMATION_MS;
       camera.centerOn(followedFix, isZooming ? DETAIL_ZOOM : undefined);
@@ -68,7 +67,7 @@ export function CameraController({
 
   useEffect(() => {
     moveCamera();
-  }, [target, hasFix, followedFix, padding, routeBounds]);
+  }, [target, hasFix, followedFix, isFarFromRoute, padding, routeBounds]);
 
   return null;
 }

@@ -12,6 +12,7 @@ import type { Guidance } from '@/domain/guidance/guidance';
 import { useAction } from '@/hooks/useAction';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useExternalActions } from '@/hooks/useExternalActions';
+import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
 import { useLiveMap } from '@/hooks/useLiveMap';
 import { useLocationAccess } from '@/hooks/useLocationAccess';
 import { useServices } from '@/hooks/useServices';
@@ -38,6 +39,7 @@ function BannerCard({ guidance, now }: { guidance: Guidance; now: number }): Rea
   const { units, offRouteAlert } = useSettings().settings;
   const { icon, tone, title, message } = describeBanner(guidance, units, now);
   const toneColors = TONES[tone];
+  const isCompact = useIsCompactScreen();
 
   // Distances change with every fix, so only the part without one is announced.
   useAnnouncement(banner.kind === 'turn' ? message : title);
@@ -50,10 +52,14 @@ function BannerCard({ guidance, now }: { guidance: Guidance; now: number }): Rea
   return (
     <View
       style={shadows.floating}
-      className={clsx('gap-2.5 rounded-panel px-4 py-3', toneColors.background)}
+      className={clsx(
+        'rounded-panel px-4',
+        isCompact ? 'gap-1.5 py-2' : 'gap-2.5 py-3',
+        toneColors.background,
+      )}
     >
       <View accessible role="alert" className="flex-row items-center gap-3">
-        <Icon name={icon} size={30} color={toneColors.title} />
+        {!isCompact && <Icon name={icon} size={30} color={toneColors.title} />}
         <View className="flex-1">
           <AppText
             variant="sectionTitle"

@@ -7,6 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { useAction } from '@/hooks/useAction';
 import { useDayNavigation } from '@/hooks/useDayNavigation';
+import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
 import { usePermissionPrompts } from '@/hooks/usePermissionPrompts';
 import { usePrompt } from '@/hooks/usePrompt';
 
@@ -24,6 +25,8 @@ export function MapControls({ target, onTargetChange, onOpenLayers }: MapControl
     onTargetChange({ kind: (await requireLocation()) ? 'traveller' : 'route' });
   }, 'We couldn’t find your position. Try again.');
   const isFollowing = target.kind === 'traveller';
+  // On a compact screen a third button would cover the marker.
+  const hasRecenterButton = !useIsCompactScreen() || !isFollowing;
 
   return (
     <View pointerEvents="box-none" className="min-h-[60px] flex-1">
@@ -32,14 +35,16 @@ export function MapControls({ target, onTargetChange, onOpenLayers }: MapControl
         pointerEvents="box-none"
         className="absolute inset-x-3 bottom-2.5 top-1.5 flex-col-reverse flex-wrap-reverse content-start gap-2"
       >
-        <IconButton
-          icon={isFollowing ? 'navigate' : 'locate'}
-          label="Recenter"
-          variant="floating"
-          color={isFollowing ? 'track' : 'textHeading'}
-          isSelected={isFollowing}
-          onPress={recenter.run}
-        />
+        {hasRecenterButton && (
+          <IconButton
+            icon={isFollowing ? 'navigate' : 'locate'}
+            label="Recenter"
+            variant="floating"
+            color={isFollowing ? 'track' : 'textHeading'}
+            isSelected={isFollowing}
+            onPress={recenter.run}
+          />
+        )}
         <IconButton
           icon="layers-outline"
           label="Map layers"
@@ -62,16 +67,17 @@ export function MapControls({ target, onTargetChange, onOpenLayers }: MapControl
 
 function Attribution(): ReactNode {
   const navigation = useDayNavigation();
+  const isCompact = useIsCompactScreen();
   return (
     <Pressable
       role="link"
       accessibilityHint="Opens the map credits"
       onPress={() => navigation.navigate('About')}
-      className="absolute bottom-0 left-3 min-h-11 max-w-[45%] justify-end pb-2.5 active:opacity-70"
+      className="absolute bottom-0 left-3 min-h-11 justify-end pb-2.5 active:opacity-70"
     >
       <View className="rounded-lg bg-white/90 px-1.5">
         <AppText variant="footnote" color="textPrimary" maxFontSizeMultiplier={1.1}>
-          © OpenStreetMap contributors
+          {isCompact ? '© OpenStreetMap' : '© OpenStreetMap contributors'}
         </AppText>
       </View>
     </Pressable>

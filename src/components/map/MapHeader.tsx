@@ -30,7 +30,7 @@ export function MapHeader(): ReactNode {
       />
       <View pointerEvents="box-none" className="gap-2.5 px-3 pt-2.5">
         <GuidanceBanner />
-        <View pointerEvents="box-none" className="flex-row gap-2">
+        <View pointerEvents="box-none" className="flex-row gap-1">
           <IconButton
             icon="chevron-back"
             label="Back"

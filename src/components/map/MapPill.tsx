@@ -22,11 +22,11 @@ export function MapPill({ icon, label, tone }: MapPillProps): ReactNode {
     <View
       style={shadows.floating}
       className={clsx(
-        'min-h-9 max-w-full flex-row items-center gap-1.5 rounded-panel px-3 py-1',
+        'min-h-9 max-w-full flex-row items-center gap-1 rounded-panel px-2.5 py-1',
         tone === 'warning' ? background : 'bg-background',
       )}
     >
-      <Icon name={icon} size={16} color={color} />
+      <Icon name={icon} size={14} color={color} />
       <AppText
         variant="caption"
         weight="medium"

@@ -90,7 +90,7 @@ function describePackage(packageState: PackageState, size: string): DownloadDesc
   switch (packageState) {
     case 'ready':
       return {
-        title: 'No signal needed',
+        title: 'Not on this phone yet',
         shortTitle: 'Not downloaded',
         detail: `Maps, routes and photos · ${size}`,
         icon: 'cloud-download-outline',

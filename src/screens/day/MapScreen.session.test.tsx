@@ -143,7 +143,7 @@ describe('panel', () => {
     jest.spyOn(Date, 'now').mockReturnValue(Date.parse(`${date}T12:00Z`));
     await reopenApp(app);
 
-    expect(await screen.findByText('You may arrive after your 13:00 pick-up.')).toBeOnTheScreen();
+    expect(await screen.findByText('You may miss your 13:00 pick-up.')).toBeOnTheScreen();
   });
 
   test('gives the accommodation and its confirmation number at the end', async () => {

@@ -120,14 +120,14 @@ function TravellerMarker({ fix, isStale }: { fix: Fix; isStale: boolean }): Reac
         // Android draws a marker from a bitmap of its first appearance.
         key={isStale ? 'stale' : 'current'}
         coordinates={fix}
-        size={36}
+        size={44}
         zIndex={Z_INDEXES.traveller}
         accessibilityLabel={isStale ? 'Your last known position' : 'Your position'}
         testID="user-marker"
       >
         <View
           style={{ backgroundColor: haloColor }}
-          className="h-9 w-9 items-center justify-center rounded-full"
+          className="h-11 w-11 items-center justify-center rounded-full"
         >
           <View
             style={{ backgroundColor: isStale ? colors.userMarkerStale : colors.userMarker }}

@@ -35,7 +35,7 @@ export function LateNotice(props: LateNoticeProps): ReactNode {
     <Notice
       icon="bus-outline"
       tone="warning"
-      message={`You may arrive after your ${notice.item.time} pick-up.`}
+      message={`You may miss your ${notice.item.time} pick-up.`}
       action={phoneNumber ? { label: 'Call', onPress: () => openDialer(phoneNumber) } : undefined}
       className="mt-3"
     />

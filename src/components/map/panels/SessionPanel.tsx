@@ -14,6 +14,7 @@ import type { Guidance } from '@/domain/guidance/guidance';
 import type { Landmark } from '@/domain/guidance/landmarks';
 import type { Route } from '@/domain/route/buildRoute';
 import { useDayContext } from '@/hooks/useDayContext';
+import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
 import { useLiveMap } from '@/hooks/useLiveMap';
 import { useSettings } from '@/hooks/useSettings';
 import { formatClockTime } from '@/utils/formatDates';
@@ -33,6 +34,7 @@ export function SessionPanel({
   onSelectLandmark,
 }: SessionPanelProps): ReactNode {
   const { guidance, now } = useLiveMap();
+  const isCompact = useIsCompactScreen();
   if (!guidance) return null;
 
   const actions = <SessionButtons guidance={guidance} />;
@@ -44,10 +46,17 @@ export function SessionPanel({
     );
   }
 
-  const summary = <ProgressSummary guidance={guidance} profile={profile} lengthM={route.lengthM} />;
+  const climbRow = <ClimbRow guidance={guidance} profile={profile} lengthM={route.lengthM} />;
+  const summary = (
+    <>
+      <ProgressFigures guidance={guidance} />
+      {!isCompact && climbRow}
+    </>
+  );
   const header = (
     <PullUpSection label="What’s ahead" summary={summary}>
       <UpcomingList
+        header={isCompact && climbRow}
         landmarks={landmarks}
         progressM={guidance.progressM}
         onSelect={onSelectLandmark}
@@ -61,35 +70,37 @@ export function SessionPanel({
   );
 }
 
-interface ProgressSummaryProps {
+function ProgressFigures({ guidance }: { guidance: Guidance }): ReactNode {
+  const { timeZone } = useDayContext().trip;
+  const { units } = useSettings().settings;
+  return (
+    <StatRow>
+      <Stat label="Done" {...getDistanceParts(guidance.distanceDoneM, units)} />
+      <Stat label="Left" {...getDistanceParts(guidance.distanceLeftM, units)} />
+      <Stat label="Arrival" value={formatClockTime(guidance.arrivalAt, timeZone)} />
+    </StatRow>
+  );
+}
+
+interface ClimbRowProps {
   guidance: Guidance;
   profile: number[];
   lengthM: number;
 }
 
-function ProgressSummary({ guidance, profile, lengthM }: ProgressSummaryProps): ReactNode {
-  const { timeZone } = useDayContext().trip;
+function ClimbRow({ guidance, profile, lengthM }: ClimbRowProps): ReactNode {
   const { units } = useSettings().settings;
-  const climbLeft =
-    guidance.climbLeftM === null ? null : formatElevation(guidance.climbLeftM, units);
+  if (guidance.climbLeftM === null) return null;
+  const climbLeft = formatElevation(guidance.climbLeftM, units);
   return (
-    <>
-      <StatRow>
-        <Stat label="Done" {...getDistanceParts(guidance.distanceDoneM, units)} />
-        <Stat label="Left" {...getDistanceParts(guidance.distanceLeftM, units)} />
-        <Stat label="Arrival" value={formatClockTime(guidance.arrivalAt, timeZone)} />
-      </StatRow>
-      {climbLeft !== null && (
-        <View className="mt-2 flex-row items-end gap-3">
-          <ProgressProfile profile={profile} fraction={guidance.progressM / lengthM} />
-          <View accessible aria-label={`Climb left: ${climbLeft}`} className="min-w-[31%]">
-            <AppText weight="semibold" color="textHeading">
-              {climbLeft}
-            </AppText>
-            <AppText variant="caption">Climb left</AppText>
-          </View>
-        </View>
-      )}
-    </>
+    <View className="mt-2 flex-row items-end gap-3">
+      <ProgressProfile profile={profile} fraction={guidance.progressM / lengthM} />
+      <View accessible aria-label={`Climb left: ${climbLeft}`} className="min-w-[31%]">
+        <AppText weight="semibold" color="textHeading">
+          {climbLeft}
+        </AppText>
+        <AppText variant="caption">Climb left</AppText>
+      </View>
+    </View>
   );
 }

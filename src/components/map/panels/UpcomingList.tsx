@@ -15,19 +15,29 @@ import { formatShortDistance } from '@/utils/formatUnits';
 interface UpcomingListProps {
   landmarks: Landmark[];
   progressM: number;
+  /** Scrolls with the list, above its heading. */
+  header: ReactNode;
   onSelect(landmark: Landmark): void;
 }
 
-export function UpcomingList({ landmarks, progressM, onSelect }: UpcomingListProps): ReactNode {
+export function UpcomingList({
+  landmarks,
+  progressM,
+  header,
+  onSelect,
+}: UpcomingListProps): ReactNode {
   return (
     <View className="mt-3 flex-1 border-y border-border">
       <FlatList
         data={listUpcomingLandmarks(landmarks, progressM)}
         renderItem={({ item }) => <UpcomingRow landmark={item} onPress={() => onSelect(item)} />}
         ListHeaderComponent={
-          <AppText role="heading" variant="listTitle" className="pb-1 pt-3">
-            What’s ahead
-          </AppText>
+          <>
+            {header}
+            <AppText role="heading" variant="listTitle" className="pb-1 pt-3">
+              What’s ahead
+            </AppText>
+          </>
         }
         ListEmptyComponent={
           <AppText color="textSecondary">

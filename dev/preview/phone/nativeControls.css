@@ -1,0 +1,28 @@
+/* Gives react-native-web's controls the size and behaviour that they have on an iPhone. */
+
+div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+}
+
+div:has(> input[role='switch']) > div:nth-child(1) {
+  height: 100%;
+  border-radius: 16px !important;
+}
+
+div:has(> input[role='switch']) > div:nth-child(2) {
+  top: 2px;
+  left: 2px;
+  width: 27px !important;
+  height: 27px !important;
+  margin: 0 !important;
+  background: white !important;
+}
+
+div:has(> input[role='switch']:checked) > div:nth-child(2) {
+  left: 22px;
+}
+
+textarea {
+  field-sizing: content;
+}
