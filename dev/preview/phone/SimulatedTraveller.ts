@@ -6,7 +6,7 @@ import { RouteFixSource } from '../../simulator/RouteFixSource';
 import type { SimulatedPhone } from '../../simulator/SimulatedPhone';
 import type { SimulatedClock } from './SimulatedClock';
 
-const MAX_FIX_INTERVAL_MS = 5000;
+const MAX_FIX_INTERVAL_MS = 3000;
 
 export const INITIAL_TRAVELLER_STATE = {
   trackId: null as string | null,

@@ -1,7 +1,12 @@
 import type { Fix } from '@/domain/models';
 import { getSessionTotals, pauseTracking, resumeTracking } from '@/domain/tracking/trackingState';
 
-import { createLine, createTrack, createWindingPath } from '../../../dev/replay/simulation/tracks';
+import {
+  createLine,
+  createSwitchbacks,
+  createTrack,
+  createWindingPath,
+} from '../../../dev/replay/simulation/tracks';
 import { Traveller } from '../../../dev/replay/simulation/Traveller';
 import { createFix, createWalk, trackFixes } from '../../../tests/support/trackingHelpers';
 
@@ -29,6 +34,13 @@ describe.each([
   test.each(['distanceM', 'movingSec', 'gainM'] as const)('%s is within 5%%', (total) => {
     expect(getRelativeError(result[total], traveller.truth[total])).toBeLessThan(0.05);
   });
+});
+
+test('a receiver without jitter keeps the length of tight zigzags', () => {
+  const track = createTrack(createSwitchbacks(40, 25, 10));
+  const traveller = new Traveller(track, { intervalSec: 1, driftM: 0 }).travelTo(Infinity);
+  const { distanceM } = traveller.replayFixes();
+  expect(getRelativeError(distanceM, traveller.truth.distanceM)).toBeLessThan(0.05);
 });
 
 test('an hour at rest adds no distance, moving time or gain', () => {
