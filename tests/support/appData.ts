@@ -1,5 +1,6 @@
 import { getDay, listTripDays } from '@/database/dayQueries';
 import { getRating } from '@/database/ratingQueries';
+import { getSession } from '@/database/sessionQueries';
 import { getShareCaption } from '@/database/shareDraftQueries';
 import { getTrack } from '@/database/trackQueries';
 import { listTrips } from '@/database/tripQueries';
@@ -24,6 +25,7 @@ export const readTrips = createReader(listTrips);
 export const readTripDays = createReader(listTripDays);
 export const readDay = createReader(getDay);
 export const readTrack = createReader(getTrack);
+export const readSession = createReader(getSession);
 export const readRating = createReader(getRating);
 export const readShareCaption = createReader(getShareCaption);
 

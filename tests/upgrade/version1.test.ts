@@ -4,11 +4,13 @@ import { join } from 'node:path';
 import { createDatabase } from '@/database/Database';
 import { selectSettings } from '@/store/settingsSlice';
 
-import { readDay, readTrack, readTrips } from '../support/appData';
+import { readDay, readSession, readTrack, readTrips } from '../support/appData';
 import { createTestDevice } from '../support/createTestDevice';
 import { createTestServices } from '../support/createTestServices';
 import { getDownload } from '../support/downloadHelpers';
 import { waitForAssertion } from '../support/waitForAssertion';
+
+const RUNNING_SESSION_ID = '7a390413-b22a-4702-9cfc-b357fa5a2933';
 
 const readFixture = (fileName) => readFileSync(join(__dirname, 'version1', fileName), 'utf8');
 
@@ -57,6 +59,22 @@ it('keeps the download', () => {
 
 it('continues the running session', async () => {
   await waitForAssertion(() => expect(app.device.phone.state.isTracking).toBe(true));
+});
+
+it('adds later fixes to the stored distance', async () => {
+  await waitForAssertion(() => expect(app.device.phone.state.isTracking).toBe(true));
+  // Each fix is 10 s and 15.4 m beyond the previous one. The stored distance is 31 m.
+  const fixes = [1, 2, 3, 4].map((step) => ({
+    t: 1799392067342 + step * 10_000,
+    lat: 46.50036 + step * 0.00012,
+    lon: 9.5003 + step * 0.0001,
+    ele: 1200,
+    accuracyM: 5,
+  }));
+
+  await app.device.phone.emitFixes(fixes);
+
+  expect(await readSession(app, RUNNING_SESSION_ID)).toMatchObject({ distanceM: 92 });
 });
 
 it('sends the pending rating', async () => {
