@@ -22,16 +22,16 @@
     <Rule>
       <Filter>[kind] = 'city' or [kind] = 'town'</Filter>
       <TextSymbolizer fontset-name="semibold" size="11 + 5 * @line_scale" fill="#23262b" halo-fill="#fcfbf5d9" halo-radius="1.6"
-        wrap-width="90" margin="3" avoid-edges="true" placement-type="simple" placements="N,S,C,E,W,SE,SW,NE,NW" dx="5" dy="13">[label]</TextSymbolizer>
+        wrap-width="90" margin="3" avoid-edges="true" placement-type="simple" placements="N,S,C,E,W,SE,SW,NE,NW" dx="5" dy="max(3, min(13, 4 * @zoom - 37))">[label]</TextSymbolizer>
     </Rule>
     <Rule>
       <Filter>[kind] = 'village'</Filter>
       <TextSymbolizer fontset-name="medium" size="9.5 + 4.5 * @line_scale" fill="#2c3036" halo-fill="#fcfbf5d9" halo-radius="1.5"
-        wrap-width="80" margin="6" avoid-edges="true" placement-type="simple" placements="N,S,C,E,W,SE,SW,NE,NW" dx="5" dy="13">[label]</TextSymbolizer>
+        wrap-width="80" margin="6" avoid-edges="true" placement-type="simple" placements="N,S,C,E,W,SE,SW,NE,NW" dx="5" dy="max(3, min(13, 4 * @zoom - 37))">[label]</TextSymbolizer>
     </Rule>
     <Rule>
       <TextSymbolizer fontset-name="regular" size="9 + 3 * @line_scale" fill="#33373d" halo-fill="#fcfbf5d9" halo-radius="1.4"
-        wrap-width="70" margin="8" avoid-edges="true" placement-type="simple" placements="N,S,C,E,W,SE,SW,NE,NW" dx="5" dy="13">[label]</TextSymbolizer>
+        wrap-width="70" margin="8" avoid-edges="true" placement-type="simple" placements="N,S,C,E,W,SE,SW,NE,NW" dx="5" dy="max(3, min(13, 4 * @zoom - 37))">[label]</TextSymbolizer>
     </Rule>
   </Style>
 
