@@ -9,7 +9,7 @@ from typing import Annotated, Any, Concatenate, ParamSpec, TypeVar
 import anyio
 from fastapi import Depends
 from fastapi.concurrency import contextmanager_in_threadpool, run_in_threadpool
-from sqlalchemy import DateTime, Engine, MetaData, Text, create_engine
+from sqlalchemy import DateTime, Engine, Executable, MetaData, RowMapping, Text, create_engine
 from sqlalchemy.orm import DeclarativeBase, Session, registry
 
 from daymark.settings import get_settings
@@ -99,3 +99,14 @@ async def run_in_transaction(
 
     async with _get_connection_semaphore():
         return await run_in_threadpool(call_function)
+
+
+async def fetch_row(statement: Executable, **parameters: object) -> RowMapping | None:
+    """Return the first row of a read-only `statement`, without a transaction's two round trips."""
+
+    def execute_statement() -> RowMapping | None:
+        with get_engine().connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
+            return connection.execute(statement, parameters).mappings().first()
+
+    async with _get_connection_semaphore():
+        return await run_in_threadpool(execute_statement)

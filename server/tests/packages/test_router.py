@@ -87,6 +87,7 @@ def test_another_traveller_cannot_read_a_part(client, session, manifest, trip_id
 def test_no_database_connection_is_held_while_streaming(
     client, auth_headers, manifest, monkeypatch
 ):
+    monkeypatch.setattr(router, "CHUNK_SIZE_BYTES", 100)
     open_file = aiofiles.open
     connection_counts = []
 
