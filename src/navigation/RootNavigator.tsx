@@ -3,7 +3,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { DownloadKeepAwake } from '@/components/trips/DownloadKeepAwake';
+import { DownloadEffects } from '@/components/trips/DownloadEffects';
 import { SheetProvider } from '@/components/ui/SheetProvider';
 import { colors } from '@/constants/theme';
 import { useAuth } from '@/hooks/useAuth';
@@ -43,7 +43,7 @@ export function RootNavigator({ shouldOpenActiveRoute }: RootNavigatorProps): Re
       theme={NAVIGATION_THEME}
       initialState={session && shouldOpenActiveRoute ? createMapState(session.dayId) : undefined}
     >
-      {user && <DownloadKeepAwake />}
+      {user && <DownloadEffects />}
       <SheetProvider>
         <Stack.Navigator
           screenOptions={{

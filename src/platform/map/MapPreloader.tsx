@@ -7,7 +7,7 @@ export function MapPreloader(): ReactNode {
   if (Platform.OS !== 'android') return null;
   return (
     <View aria-hidden pointerEvents="none" className="absolute h-px w-px opacity-0">
-      <MapView style={{ flex: 1 }} />
+      <MapView testID="map-preloader" style={{ flex: 1 }} />
     </View>
   );
 }

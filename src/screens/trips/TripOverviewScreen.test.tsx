@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
+import { Platform } from 'react-native';
 
 import { openTrip, pressButton } from '../../../tests/acceptance/steps';
 import { recordSession } from '../../../tests/support/appData';
@@ -52,6 +53,13 @@ describe('download card', () => {
     await startStalledDownload();
 
     expect(useKeepAwake).toHaveBeenCalled();
+  });
+
+  test('a running download mounts a hidden map, on Android only', async () => {
+    await startStalledDownload();
+
+    const maps = screen.queryAllByTestId('map-preloader', { includeHiddenElements: true });
+    expect(maps).toHaveLength(Platform.OS === 'android' ? 1 : 0);
   });
 
   test('Cancel offers the download again', async () => {
