@@ -1,6 +1,7 @@
 import { type Zippable, zipSync } from 'fflate';
 
 import type { PackageManifest, PackagePart, Track } from '@/api/generated';
+import { sum } from '@/domain/numeric';
 
 import type { TripFixture } from './fixtures/buildTrip';
 import { findPhoto, getTileJpeg, hashBytes } from './fixtures/images';
@@ -82,7 +83,7 @@ export function buildPackage(trip: TripFixture, tileVersion: number): FakePackag
     manifestSha256: hashBytes(JSON.stringify({ tileVersion, dayTracks, parts })),
     tileVersion,
     minZoom: trip.tracks.length > 0 ? MIN_ZOOM : null,
-    totalBytes: parts.reduce((sum, part) => sum + part.bytes, 0),
+    totalBytes: sum(parts.map((part) => part.bytes)),
     dayTracks,
     parts,
   };

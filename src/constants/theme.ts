@@ -18,7 +18,6 @@ export const colors = {
   outline: '#8b929e',
   track: '#2563eb',
   trackCompleted: '#93b4f5',
-  trackSurface: '#eff4fe',
   userMarker: '#f97316',
   userMarkerSurface: '#fff1e6',
   userMarkerHalo: 'rgba(249, 115, 22, 0.28)',

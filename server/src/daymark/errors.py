@@ -41,10 +41,6 @@ class ConflictError(ApiError):
     status_code = 409
 
 
-class ContentTooLargeError(ApiError):
-    status_code = 413
-
-
 class RateLimitError(ApiError):
     status_code = 429
 

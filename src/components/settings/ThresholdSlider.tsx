@@ -4,6 +4,7 @@ import { type AccessibilityActionEvent, Platform, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { colors } from '@/constants/theme';
+import { clamp } from '@/domain/numeric';
 import { useSettings } from '@/hooks/useSettings';
 import { formatShortDistance } from '@/utils/formatUnits';
 
@@ -21,7 +22,7 @@ export function ThresholdSlider(): ReactNode {
 
   function saveThreshold(valueM: number): void {
     updateSettings({
-      offRouteThresholdM: Math.min(Math.max(Math.round(valueM), MIN_THRESHOLD_M), MAX_THRESHOLD_M),
+      offRouteThresholdM: clamp(Math.round(valueM), MIN_THRESHOLD_M, MAX_THRESHOLD_M),
     });
     setDraggedValueM(null);
   }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Stat, StatRow } from '@/components/ui/Stat';
 import type { Day } from '@/domain/models';
+import { sum } from '@/domain/numeric';
 import { useSettings } from '@/hooks/useSettings';
 import { getDistanceParts, getElevationParts } from '@/utils/formatUnits';
 
@@ -9,7 +10,7 @@ export function TripTotals({ days }: { days: Day[] }): ReactNode {
   const { units } = useSettings().settings;
   const plannedDays = days.filter((day) => !day.isRemoved);
   const sumTrackField = (field: 'distanceM' | 'gainM'): number =>
-    plannedDays.reduce((sum, day) => sum + (day.track?.[field] ?? 0), 0);
+    sum(plannedDays.map((day) => day.track?.[field] ?? 0));
 
   return (
     <StatRow>

@@ -5,7 +5,6 @@ export const TONES = {
   neutral: { background: 'bg-surface', color: 'textSecondary' },
   primary: { background: 'bg-primarySurface', color: 'primary' },
   accent: { background: 'bg-accent', color: 'textHeading' },
-  info: { background: 'bg-trackSurface', color: 'track' },
   success: { background: 'bg-successSurface', color: 'success' },
   warning: { background: 'bg-warningSurface', color: 'warning' },
   danger: { background: 'bg-dangerSurface', color: 'danger' },

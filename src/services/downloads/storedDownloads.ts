@@ -9,6 +9,7 @@ import {
   getInstalledPackage,
 } from '@/database/downloadQueries';
 import { deleteUnusedTracks } from '@/database/trackQueries';
+import { sum } from '@/domain/numeric';
 import type { FileService } from '@/platform/DeviceServices';
 import { getTripDirectory } from '@/services/downloads/downloadPaths';
 import { invalidateScopes } from '@/services/localQueries';
@@ -38,7 +39,7 @@ export async function restoreDownload(
         await deleteInstalledPackage(connection, key);
       }
     });
-    const missingBytes = lostParts.reduce((total, part) => total + part.bytes, 0);
+    const missingBytes = sum(lostParts.map((part) => part.bytes));
     store.dispatch(
       downloadChanged({ tripId: key.tripId, missingBytes, comparedManifestSha256: null }),
     );

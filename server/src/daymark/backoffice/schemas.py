@@ -8,7 +8,7 @@ from zoneinfo import available_timezones
 
 from pydantic import BeforeValidator, ConfigDict, Field, field_validator, model_validator
 
-from daymark.gpx.reader import MAX_POINT_COUNT
+from daymark.gpx.reader import MAX_ELEVATION_M, MAX_POINT_COUNT, MIN_ELEVATION_M
 from daymark.packages.schemas import BackofficePackage
 from daymark.schemas import ApiModel, Identifier, ImageUrl, Latitude, Longitude, LongText, ShortText
 from daymark.tracks.schemas import PoiKind
@@ -43,7 +43,7 @@ OptionalText = Annotated[ShortText | None, BlankAsNone]
 OptionalImageUrl = Annotated[ImageUrl | None, BlankAsNone]
 ClockTime = Annotated[str, Field(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$", examples=["08:30"])]
 OptionalClockTime = Annotated[ClockTime | None, BlankAsNone]
-Elevation = Annotated[float, Field(ge=-500, le=9000)]
+Elevation = Annotated[float, Field(ge=MIN_ELEVATION_M, le=MAX_ELEVATION_M)]
 PositionInput = Annotated[
     tuple[Longitude, Latitude, Elevation | None],
     BeforeValidator(

@@ -35,7 +35,7 @@ class Package(Base):
         JSONB, default=list, deferred=True
     )
 
-    # These keep their values during a rebuild, so that the online map stays available.
+    # These keep their values during a rebuild, so that garbage collection keeps the tiles.
     tile_version: Mapped[int] = mapped_column(default=0)
     min_zoom: Mapped[int | None]
     map_area_wkb: Mapped[bytes | None] = mapped_column(deferred=True)
